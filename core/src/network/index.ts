@@ -1,1 +1,5 @@
-export * from './network';
+export * from './loadNetwork';
+export * from './lookups';
+export * from './networkTypes';
+export * from './schedule';
+export * from './searchStations';

@@ -1,1 +1,2 @@
+export * from './dayType';
 export * from './localTime';

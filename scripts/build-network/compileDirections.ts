@@ -1,0 +1,77 @@
+import type { Direction } from '@bora/core';
+import type { RouteRow } from './gtfsSchemas';
+import type { Trip } from './readTimetable';
+
+export interface DirectionTrips {
+  direction: Direction;
+  trips: Trip[];
+}
+
+function listStationIds(trip: Trip): string[] {
+  return trip.stopTimes.map(({ station }) => station.stop_id);
+}
+
+/** The longest trip's stations, western end first: direction_id flips between feed versions. */
+function findStationOrder(route: RouteRow, trips: Trip[]): string[] {
+  const [longestTrip] = trips.toSorted(
+    (left, right) => right.stopTimes.length - left.stopTimes.length,
+  );
+  if (!longestTrip) {
+    throw new Error(
+      `${route.location}: route_id "${route.route_id}" has no trip in the latest period of calendar.txt`,
+    );
+  }
+  const longitudes = longestTrip.stopTimes.map(({ station }) => station.stop_lon);
+  const stationIds = listStationIds(longestTrip);
+  return longitudes[0]! <= longitudes.at(-1)! ? stationIds : stationIds.reverse();
+}
+
+function isInStationOrder(trip: Trip, stationIds: string[]): boolean {
+  const stationIndexes = listStationIds(trip).map((stationId) => stationIds.indexOf(stationId));
+  return stationIndexes.every(
+    (stationIndex, stopIndex) => stationIndex > (stationIndexes[stopIndex - 1] ?? -1),
+  );
+}
+
+export function findArrivalSeconds(trip: Trip, stationId: string): number | undefined {
+  return trip.stopTimes.find(({ station }) => station.stop_id === stationId)?.arrivalSeconds;
+}
+
+/** The median from arrival to arrival, so a segment includes the dwell at its first station. */
+function calculateSegmentSeconds(trips: Trip[], fromId: string, toId: string): number {
+  const samples = trips.flatMap((trip) => {
+    const fromSeconds = findArrivalSeconds(trip, fromId);
+    const toSeconds = findArrivalSeconds(trip, toId);
+    return fromSeconds === undefined || toSeconds === undefined ? [] : [toSeconds - fromSeconds];
+  });
+  const median = samples.sort((left, right) => left - right)[Math.floor(samples.length / 2)];
+  if (median === undefined) {
+    throw new Error(`stop_times.txt: no trip runs from stop_id "${fromId}" to "${toId}"`);
+  }
+  return median;
+}
+
+function compileDirection(lineId: string, stationIds: string[], lineTrips: Trip[]): DirectionTrips {
+  const trips = lineTrips.filter((trip) => isInStationOrder(trip, stationIds));
+  const terminusStationId = stationIds.at(-1)!;
+  const segmentSeconds = stationIds
+    .slice(1)
+    .map((toId, index) => calculateSegmentSeconds(trips, stationIds[index]!, toId));
+  const id = `${lineId}-${terminusStationId}`;
+  return { direction: { id, lineId, terminusStationId, stationIds, segmentSeconds }, trips };
+}
+
+/** The two directions of `route`, each with the trips that run in it. */
+export function compileDirections(route: RouteRow, allTrips: Trip[]): DirectionTrips[] {
+  const trips = allTrips.filter((trip) => trip.route_id === route.route_id);
+  const stationIds = findStationOrder(route, trips);
+  const stationOrders = [stationIds, stationIds.toReversed()];
+
+  for (const trip of trips) {
+    if (stationOrders.some((order) => isInStationOrder(trip, order))) continue;
+    throw new Error(
+      `${trip.location}: trip_id "${trip.trip_id}" does not follow the station order ${stationIds.join(' ')}; branches and loops are not supported`,
+    );
+  }
+  return stationOrders.map((order) => compileDirection(route.route_id, order, trips));
+}
