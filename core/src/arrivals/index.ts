@@ -1,1 +1,4 @@
 export * from './arrivalDisplayState';
+export * from './projectArrivals';
+export * from './segmentSeconds';
+export * from './trainRuns';
