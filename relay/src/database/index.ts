@@ -1,0 +1,2 @@
+export * from './databasePool';
+export * from './migrateDatabase';
