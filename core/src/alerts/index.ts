@@ -1,1 +1,2 @@
 export * from './leaveTime';
+export * from './pushText';

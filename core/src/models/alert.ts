@@ -33,17 +33,21 @@ export const leaveAlertSchema = z.object({
 });
 export type LeaveAlert = z.infer<typeof leaveAlertSchema>;
 
+const feedIdSchema = z
+  .string()
+  .regex(/^[\w-]{1,32}$/, 'must be 1 to 32 letters, digits or hyphens');
+
 /** The body of `POST /alerts`. */
 export const alertRequestSchema = z.strictObject({
   id: z.nanoid(),
   installId: z.uuid(),
-  stationId: z.string(),
-  directionId: z.string(),
-  trainId: z.string().nullable(),
+  stationId: feedIdSchema,
+  directionId: feedIdSchema,
+  trainId: feedIdSchema.nullable(),
   leaveAt: z.iso.datetime({ offset: true }),
   walkSeconds: z.int().min(0).max(MAX_WALK_SECONDS),
   bufferSeconds: z.int().min(0).max(MAX_BUFFER_SECONDS),
-  pushToken: z.string(),
+  pushToken: z.string().regex(/^(apns|fcm):[\w:-]{1,4096}$/, 'must be apns:<token> or fcm:<token>'),
 });
 export type AlertRequest = z.infer<typeof alertRequestSchema>;
 

@@ -1,0 +1,3 @@
+export * from './apnsGateway';
+export * from './fcmGateway';
+export * from './pushGateways';
