@@ -1,0 +1,106 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'pt.bora.app';
+const LIGHT_PAGE_COLOUR = '#F2EFE9';
+const DARK_PAGE_COLOUR = '#1C1C2E';
+const ACCENT_COLOUR = '#0A6CE8';
+
+/** `expo export` and native release builds set NODE_ENV; EAS Build names its profile. */
+function assertRelayUrlForRelease(): void {
+  const { NODE_ENV, EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_RELAY_URL = '' } = process.env;
+  const isRelease = NODE_ENV === 'production' || EAS_BUILD_PROFILE !== 'development';
+  if (isRelease && !/^https?:\/\/\S+$/.test(EXPO_PUBLIC_RELAY_URL)) {
+    throw new Error(
+      'A production build needs EXPO_PUBLIC_RELAY_URL, such as https://relay.example.org; ' +
+        `received "${EXPO_PUBLIC_RELAY_URL}"`,
+    );
+  }
+}
+
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyTrackingDomains: [],
+  // An alert holds a random install id, a push token, a station and a walk time.
+  NSPrivacyCollectedDataTypes: [
+    'NSPrivacyCollectedDataTypeDeviceID',
+    'NSPrivacyCollectedDataTypeCoarseLocation',
+  ].map((dataType) => ({
+    NSPrivacyCollectedDataType: dataType,
+    NSPrivacyCollectedDataTypeLinked: false,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  // The reasons that React Native and the Expo modules declare in their own manifests.
+  NSPrivacyAccessedAPITypes: Object.entries({
+    NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
+    NSPrivacyAccessedAPICategoryFileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+    NSPrivacyAccessedAPICategoryDiskSpace: ['85F4.1', 'E174.1'],
+    NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
+  }).map(([apiType, reasons]) => ({
+    NSPrivacyAccessedAPIType: apiType,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+};
+
+assertRelayUrlForRelease();
+
+const config: ExpoConfig = {
+  name: 'Bora',
+  slug: 'bora',
+  scheme: 'bora',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    icon: {
+      light: './assets/ios-light.png',
+      dark: './assets/ios-dark.png',
+      tinted: './assets/ios-tinted.png',
+    },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    config: { usesNonExemptEncryption: false },
+    privacyManifests,
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/android-foreground.png',
+      monochromeImage: './assets/android-monochrome.png',
+      backgroundColor: DARK_PAGE_COLOUR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    '@maplibre/maplibre-react-native',
+    ['expo-localization', { supportedLocales: ['en', 'pt'] }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/android-notification.png', color: ACCENT_COLOUR }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_PAGE_COLOUR,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_PAGE_COLOUR },
+      },
+    ],
+  ],
+};
+
+export default config;
