@@ -1,2 +1,4 @@
+export * from './evaluateAlert';
 export * from './leaveTime';
+export * from './platformConditions';
 export * from './pushText';
