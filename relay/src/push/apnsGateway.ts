@@ -36,7 +36,7 @@ function createProvider(config: ApnsConfig): Provider {
     token: { key: config.keyPath, keyId: config.keyId, teamId: config.teamId },
     address: hostname,
     port: port ? Number(port) : HTTPS_PORT,
-    ca: config.trustedCertificates,
+    ca: config.trustedCertificates ?? [],
     requestTimeout: PUSH_TIMEOUT_MS,
     // node-apn retries with no delay; the dispatcher retries with backoff instead.
     connectionRetryLimit: 0,

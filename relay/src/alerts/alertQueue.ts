@@ -1,0 +1,100 @@
+import type { ActiveAlert, AlertState } from '@bora/core';
+import type { Queryable } from '../database';
+import type { PushPlatform } from '../push/pushGateways';
+import { IS_ACTIVE } from './alertRepository';
+
+const PAGE_ROW_COUNT = 500;
+const DELETE_BATCH_ROW_COUNT = 10_000;
+
+const ACTIVE_COLUMNS = `
+  id, station_id AS "stationId", direction_id AS "directionId", train_id AS "trainId",
+  round(date_part('epoch', leave_at) * 1000) AS "leaveAtMs",
+  walk_seconds AS "walkSeconds", buffer_seconds AS "bufferSeconds", state`;
+
+export interface ClaimedAlert extends ActiveAlert {
+  pushToken: string;
+}
+
+export interface AlertChange {
+  previous: ActiveAlert;
+  next: Pick<ActiveAlert, 'trainId' | 'leaveAtMs'> & { state: AlertState };
+}
+
+interface ClaimFilter {
+  platform: PushPlatform;
+  nowMs: number;
+  excludedIds: string[];
+  maxRowCount: number;
+}
+
+/** Locks due alerts until `transaction` ends. A crash ends it too, which releases them. */
+export async function claimDueAlerts(transaction: Queryable, filter: ClaimFilter) {
+  const { rows } = await transaction.query<ClaimedAlert>(
+    `SELECT ${ACTIVE_COLUMNS}, push_token AS "pushToken" FROM alerts
+     WHERE ${IS_ACTIVE} AND leave_at <= $1 AND push_token LIKE $2 AND id <> ALL ($3)
+     ORDER BY leave_at LIMIT $4
+     FOR UPDATE SKIP LOCKED`,
+    [new Date(filter.nowMs), `${filter.platform}:%`, filter.excludedIds, filter.maxRowCount],
+  );
+  return rows;
+}
+
+/** Reads in pages and takes no locks, so that dispatch and API calls run in between. */
+export async function* readActiveAlertPages(database: Queryable, fromMs: number, untilMs: number) {
+  let cursor: { leaveAtMs: number; id: string } | undefined = { leaveAtMs: fromMs, id: '' };
+  while (cursor) {
+    const { rows }: { rows: ActiveAlert[] } = await database.query<ActiveAlert>(
+      `SELECT ${ACTIVE_COLUMNS} FROM alerts
+       WHERE ${IS_ACTIVE} AND (leave_at, id) > ($1, $2) AND leave_at <= $3
+       ORDER BY leave_at, id LIMIT ${PAGE_ROW_COUNT}`,
+      [new Date(cursor.leaveAtMs), cursor.id, new Date(untilMs)],
+    );
+    yield rows;
+    cursor = rows[PAGE_ROW_COUNT - 1];
+  }
+}
+
+/**
+ * Skips an alert that another transaction has locked, ended or moved since it was read.
+ * Clears the token and walk time of an alert that ends.
+ */
+export async function saveAlertChanges(
+  database: Queryable,
+  candidates: AlertChange[],
+): Promise<void> {
+  const changes = candidates.filter(({ previous, next }) => next !== previous);
+  if (changes.length === 0) return;
+  await database.query(
+    `WITH changes AS (
+       SELECT *, ${IS_ACTIVE} AS is_active
+       FROM unnest($1::text[], $2::timestamptz[], $3::timestamptz[], $4::text[], $5::text[])
+         AS input (id, previous_leave_at, leave_at, train_id, state)
+     ), unlocked AS (
+       SELECT id, ${IS_ACTIVE} AS was_active FROM alerts WHERE id = ANY ($1) FOR UPDATE SKIP LOCKED
+     )
+     UPDATE alerts SET
+       leave_at = changes.leave_at, train_id = changes.train_id, state = changes.state,
+       walk_seconds = CASE WHEN is_active THEN walk_seconds END,
+       push_token = CASE WHEN is_active THEN push_token END
+     FROM changes JOIN unlocked USING (id)
+     WHERE alerts.id = changes.id AND was_active AND alerts.leave_at = previous_leave_at`,
+    [
+      changes.map(({ previous }) => previous.id),
+      changes.map(({ previous }) => new Date(previous.leaveAtMs)),
+      changes.map(({ next }) => new Date(next.leaveAtMs)),
+      changes.map(({ next }) => next.trainId),
+      changes.map(({ next }) => next.state),
+    ],
+  );
+}
+
+/** Deletes one batch of alerts whose `leave_at` is before `cutoffMs`; returns the row count. */
+export async function deleteAlertsBefore(database: Queryable, cutoffMs: number): Promise<number> {
+  const { rowCount } = await database.query(
+    `DELETE FROM alerts WHERE id IN (
+       SELECT id FROM alerts WHERE leave_at < $1 LIMIT ${DELETE_BATCH_ROW_COUNT} FOR UPDATE SKIP LOCKED
+     )`,
+    [new Date(cutoffMs)],
+  );
+  return rowCount ?? 0;
+}

@@ -1,0 +1,83 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { summarizeError } from '../database';
+import { PUSH_PLATFORMS } from '../push/pushGateways';
+import { createAlertDispatcher } from './alertDispatcher';
+import { deleteAlertsBefore } from './alertQueue';
+import type { AlertsContext } from './alertsContext';
+import { rescheduleAlerts } from './rescheduleAlerts';
+
+const DISPATCH_WORKERS_PER_PLATFORM = 3;
+const DISPATCH_INTERVAL_MS = 200;
+const SNAPSHOT_CHECK_INTERVAL_MS = 100;
+const CLEANUP_INTERVAL_MS = 60_000;
+const ERROR_DELAY_MS = 1000;
+const RETENTION_MS = 24 * 60 * 60 * 1000;
+
+interface Worker {
+  name: string;
+  intervalMs: number;
+  /** Resolves to true when more work is waiting, which skips the interval. */
+  runOnce: () => Promise<boolean>;
+}
+
+/** Each platform has its own workers, so a hung APNs delays no Android rider. */
+function createDispatchWorkers(context: AlertsContext): Worker[] {
+  return PUSH_PLATFORMS.flatMap((platform) => {
+    const gateway = context.pushGateways[platform];
+    if (!gateway) return [];
+    const runOnce = createAlertDispatcher(context, platform, gateway);
+    const worker = { name: `dispatch-${platform}`, intervalMs: DISPATCH_INTERVAL_MS, runOnce };
+    return Array.from({ length: DISPATCH_WORKERS_PER_PLATFORM }, () => worker);
+  });
+}
+
+/** Runs once per successful poll, so a replica whose polls fail cannot undo another's move. */
+function createRescheduleWorker(context: AlertsContext): Worker {
+  let appliedUpdatedAt: string | null = null;
+  return {
+    name: 'reschedule',
+    intervalMs: SNAPSHOT_CHECK_INTERVAL_MS,
+    async runOnce() {
+      const { updatedAt } = context.getSnapshot().arrivals;
+      if (updatedAt !== appliedUpdatedAt) await rescheduleAlerts(context);
+      appliedUpdatedAt = updatedAt;
+      return false;
+    },
+  };
+}
+
+function createCleanupWorker({ pool, getNowMs }: AlertsContext): Worker {
+  return {
+    name: 'cleanup',
+    intervalMs: CLEANUP_INTERVAL_MS,
+    runOnce: async () => (await deleteAlertsBefore(pool, getNowMs() - RETENTION_MS)) > 0,
+  };
+}
+
+async function runWorker(worker: Worker, { logger }: AlertsContext, signal: AbortSignal) {
+  while (!signal.aborted) {
+    let delayMs = ERROR_DELAY_MS;
+    try {
+      delayMs = (await worker.runOnce()) ? 0 : worker.intervalMs;
+    } catch (error) {
+      logger.warn({ worker: worker.name, ...summarizeError(error) }, 'Alert worker failed');
+    }
+    // `sleep` rejects only when `signal` aborts.
+    await sleep(delayMs, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+/** Returns a function that stops the workers and resolves once their batches have committed. */
+export function startAlertWorkers(context: AlertsContext): () => Promise<void> {
+  const controller = new AbortController();
+  const runningWorkers = [
+    ...createDispatchWorkers(context),
+    createRescheduleWorker(context),
+    createCleanupWorker(context),
+  ].map((worker) => runWorker(worker, context, controller.signal));
+
+  return async () => {
+    controller.abort();
+    await Promise.all(runningWorkers);
+  };
+}
