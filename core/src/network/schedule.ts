@@ -19,6 +19,8 @@ function findServiceDay<Schedule extends ServiceHours>(
   atMs: number,
   selectSchedule: (daySchedule: DaySchedule) => Schedule,
 ): ServiceDay<Schedule> {
+  if (!Number.isFinite(atMs)) throw new Error(`atMs must be finite, received ${atMs}`);
+
   // The previous day's trains run past midnight.
   for (let epochDay = Math.floor(atMs / DAY_MS) - 1; ; epochDay += 1) {
     const startMs = getServiceDayStartMs(epochDay);

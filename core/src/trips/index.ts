@@ -1,1 +1,7 @@
-export {};
+export { findNextDeparture, type NextDepartureQuery } from './departures';
+export type { Departure, TransitData } from './directionService';
+export { TRANSFER_SECONDS } from './journey';
+export { planTrip, type TripQuery } from './planTrip';
+export * from './retimeRoute';
+export * from './routeSummary';
+export * from './tripOutcome';

@@ -1,0 +1,70 @@
+import { getSegmentSeconds, projectTrainRuns } from '../arrivals';
+import type { Arrival, DepartureSource, Direction, Line, LineState, RideTime } from '../models';
+import type { Network } from '../network';
+
+export interface TransitData {
+  network: Network;
+  /** A line that is absent counts as normal. */
+  lines: Line[];
+  /** The caller removes stale arrivals first. With none, every train comes from the schedule. */
+  arrivals: Arrival[];
+  rideTimes?: RideTime[];
+}
+
+export interface Departure {
+  trainId: string | null;
+  /** When the train reaches the boarding platform. */
+  arrivalMs: number;
+  destinationId: string;
+  source: DepartureSource;
+}
+
+/** What is running in one direction, indexed for searching. */
+export interface DirectionService {
+  network: Network;
+  direction: Direction;
+  lineState: LineState;
+  rideTimes: RideTime[];
+  /** By station index: the ride time from the first station, measured where possible. */
+  offsetSeconds: number[];
+  /** By station index: the listed and projected trains, soonest first. */
+  liveDepartures: Departure[][];
+}
+
+export function buildDirectionService(data: TransitData, direction: Direction): DirectionService {
+  const rideTimes = data.rideTimes?.filter(({ directionId }) => directionId === direction.id) ?? [];
+  const segmentSeconds = getSegmentSeconds(direction, rideTimes);
+  const offsetSeconds = [0];
+  for (const seconds of segmentSeconds) offsetSeconds.push(offsetSeconds.at(-1)! + seconds);
+
+  const liveDepartures = direction.stationIds.map((): Departure[] => []);
+  const runs = projectTrainRuns(direction, data.arrivals, segmentSeconds);
+  for (const { trainId, destinationId, stops } of runs) {
+    for (const { stationIndex, arrivalMs, source } of stops) {
+      liveDepartures[stationIndex]!.push({ trainId, arrivalMs, destinationId, source });
+    }
+  }
+  for (const departures of liveDepartures) {
+    departures.sort((left, right) => left.arrivalMs - right.arrivalMs);
+  }
+
+  const lineState = data.lines.find(({ id }) => id === direction.lineId)?.state ?? 'normal';
+  return { network: data.network, direction, lineState, rideTimes, offsetSeconds, liveDepartures };
+}
+
+function groupByDirectionId<Item extends { directionId: string }>(items: Item[]) {
+  const groups: Record<string, Item[]> = {};
+  for (const item of items) (groups[item.directionId] ??= []).push(item);
+  return groups;
+}
+
+/** Groups the snapshots first, so that the cost is linear in the size of the network. */
+export function buildDirectionServices(data: TransitData): DirectionService[] {
+  const arrivalGroups = groupByDirectionId(data.arrivals);
+  const rideTimeGroups = groupByDirectionId(data.rideTimes ?? []);
+  return data.network.directions.map((direction) => {
+    const arrivals = arrivalGroups[direction.id] ?? [];
+    const rideTimes = rideTimeGroups[direction.id];
+    return buildDirectionService({ ...data, arrivals, rideTimes }, direction);
+  });
+}
