@@ -1,0 +1,36 @@
+import type { Prediction } from '../operator/parseWaitingTimes';
+import { compareArrivalTimes, type PlatformTable } from './platformTable';
+
+/** Rows of one reply differ by up to 10 s. An older row may list a stop that the train has left. */
+const PASSED_STOP_TOLERANCE_MS = 15_000;
+
+/** What one reply says about one train. */
+export interface TrainObservation {
+  trainId: string;
+  /** The time of the newest row that lists the train. */
+  observedMs: number;
+  /** The stop that the train approaches, or at which it stands with ETA 0. */
+  nextStop: Prediction;
+  followingStop: Prediction | undefined;
+}
+
+function groupByTrainId(table: PlatformTable): Map<string, Prediction[]> {
+  const predictionsByTrainId = new Map<string, Prediction[]>();
+  for (const prediction of [...table.values()].flat(2)) {
+    const predictions = predictionsByTrainId.get(prediction.trainId);
+    if (predictions) predictions.push(prediction);
+    else predictionsByTrainId.set(prediction.trainId, [prediction]);
+  }
+  return predictionsByTrainId;
+}
+
+export function listTrainObservations(table: PlatformTable): TrainObservation[] {
+  return Array.from(groupByTrainId(table), ([trainId, predictions]) => {
+    const observedMs = Math.max(...predictions.map((prediction) => prediction.observedMs));
+    // Never empty: the newest row's arrival is at or after `observedMs`.
+    const [nextStop, followingStop] = predictions
+      .filter(({ arrivalMs }) => arrivalMs >= observedMs - PASSED_STOP_TOLERANCE_MS)
+      .sort(compareArrivalTimes);
+    return { trainId, observedMs, nextStop: nextStop!, followingStop };
+  });
+}
