@@ -29,6 +29,8 @@ export function getPlatformPredictions(
 
 function predictTrain(index: PredictionIndex, train: Train, nowMs: number): void {
   function addPrediction(trip: Trip, stopIndex: number, arrivalMs: number): void {
+    // A short turn ends at a platform that has no row.
+    if (trip.isShortTurn && stopIndex === trip.stationIds.length - 1) return;
     const stationId = trip.stationIds[stopIndex]!;
     getPlatformPredictions(index, trip.directionId, stationId).push({ train, arrivalMs });
   }

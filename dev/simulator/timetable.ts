@@ -7,6 +7,7 @@ export interface Trip {
   directionId: string;
   stationIds: string[];
   segmentSeconds: number[];
+  isShortTurn: boolean;
   /** Timetabled time from this trip's departure to the departure of the return trip. */
   slotSeconds: number;
 }
@@ -26,6 +27,7 @@ function sliceDirection(direction: Direction, startIndex: number, endIndex: numb
     directionId: direction.id,
     stationIds: direction.stationIds.slice(startIndex, endIndex + 1),
     segmentSeconds: direction.segmentSeconds.slice(startIndex, endIndex),
+    isShortTurn: direction.stationIds[endIndex] !== direction.terminusStationId,
   };
 }
 
