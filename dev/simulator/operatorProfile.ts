@@ -8,7 +8,7 @@ export interface LineProfile {
   messageTypeKey: string;
   /** Train numbers are zero-padded to this length. */
   trainNumberLength: number;
-  /** Daytime headway on the section that every train serves. */
+  /** Weekday midday headway on the section that every train serves. */
   headwaySeconds: number;
   /** Every second train in `directionId` ends at `stationId`. */
   shortTurn?: { directionId: string; stationId: string };
@@ -20,14 +20,14 @@ export const LINE_PROFILES: LineProfile[] = [
     statusKey: 'azul',
     messageTypeKey: 'tipo_msg_az',
     trainNumberLength: 3,
-    headwaySeconds: 330,
+    headwaySeconds: 400,
   },
   {
     lineId: 'B',
     statusKey: 'amarela',
     messageTypeKey: 'tipo_msg_am',
     trainNumberLength: 1,
-    headwaySeconds: 280,
+    headwaySeconds: 350,
     shortTurn: { directionId: 'B-OD', stationId: 'CG' },
   },
   {
@@ -35,7 +35,7 @@ export const LINE_PROFILES: LineProfile[] = [
     statusKey: 'verde',
     messageTypeKey: 'tipo_msg_vd',
     trainNumberLength: 1,
-    headwaySeconds: 345,
+    headwaySeconds: 350,
   },
   {
     lineId: 'D',
