@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import {
   getPushTextArguments,
   getPushTextKeys,
@@ -30,10 +31,10 @@ const HTTPS_PORT = 443;
 /** node-apn renews the provider token on `ExpiredProviderToken`, so the next attempt passes. */
 const RETRYABLE_REASONS = ['ExpiredProviderToken', 'IdleTimeout'];
 
-function createProvider(config: ApnsConfig): Provider {
+function createProvider(config: ApnsConfig, key: Buffer): Provider {
   const { hostname, port } = new URL(config.url);
   return new Provider({
-    token: { key: config.keyPath, keyId: config.keyId, teamId: config.teamId },
+    token: { key, keyId: config.keyId, teamId: config.teamId },
     address: hostname,
     port: port ? Number(port) : HTTPS_PORT,
     ca: config.trustedCertificates ?? [],
@@ -70,7 +71,8 @@ function classifyFailure({ status, response, error }: ResponseFailure): Delivery
 
 /** Throws when `keyPath` is not a readable ES256 key. */
 export function createApnsGateway(config: ApnsConfig): Required<PushSender> {
-  let currentProvider = createProvider(config);
+  const key = readFileSync(config.keyPath);
+  let currentProvider = createProvider(config, key);
 
   return {
     async deliver(pushToken, payload) {
@@ -82,7 +84,7 @@ export function createApnsGateway(config: ApnsConfig): Required<PushSender> {
 
       // node-apn keeps using a connection that has stopped answering.
       if (failure.status === undefined && provider === currentProvider) {
-        currentProvider = createProvider(config);
+        currentProvider = createProvider(config, key);
         void provider.shutdown();
       }
       return classifyFailure(failure);
