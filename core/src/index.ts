@@ -6,5 +6,6 @@ export * from './network';
 export * from './streets';
 export * from './text/normalizeText';
 export * from './time';
+export * from './time/nextOccurrence';
 export * from './trains';
 export * from './trips';

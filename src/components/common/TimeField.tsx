@@ -1,0 +1,27 @@
+import { getNextOccurrenceMs, isSameLocalDay } from '@bora/core';
+import { useTranslation } from 'react-i18next';
+import { useDependencies, type TimePickerProps } from '@/contexts/DependenciesContext';
+import { getNowMs } from '@/services/relay/serverClock';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+
+/** A list row that picks a Lisbon time within the next 24 hours. */
+export function TimeField({ label, valueMs, onChange }: TimePickerProps) {
+  const { t } = useTranslation();
+  const { TimePicker } = useDependencies();
+
+  return (
+    <ListRow
+      leading={<Icon name="time-outline" color="accent" />}
+      title={label}
+      subtitle={t(isSameLocalDay(valueMs, getNowMs()) ? 'common.today' : 'common.tomorrow')}
+      trailing={
+        <TimePicker
+          label={label}
+          valueMs={valueMs}
+          onChange={(timeOfDayMs) => onChange(getNextOccurrenceMs(timeOfDayMs, getNowMs()))}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { MIN_TOUCH_SIZE } from '@/constants/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a 44 pt target and a pressed state. */
+export function Touchable({ role = 'button', style, ...pressableProps }: TouchableProps) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,3 @@
+export function createNativeMapDependencies(mapboxToken: string | undefined) {
+  return { mapboxToken };
+}

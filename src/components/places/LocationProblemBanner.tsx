@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+import { Banner } from '@/components/common/Banner';
+import { useLocationStore, type LocationStatus } from '@/stores/locationStore';
+
+function openLocationSettings(status: LocationStatus): Promise<void> {
+  return Platform.OS === 'android' && status === 'servicesOff'
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : Linking.openSettings();
+}
+
+/** Renders nothing unless the location is denied, off, imprecise or not arriving. */
+export function LocationProblemBanner() {
+  const { t } = useTranslation();
+  const status = useLocationStore((location) => location.status);
+  if (status === 'ready' || status === 'locating' || status === 'undetermined') return null;
+
+  const settingsAction = {
+    label: t('common.openSettings'),
+    onPress: () => void openLocationSettings(status),
+  };
+  return (
+    <Banner
+      icon="navigate-circle"
+      title={t(`common.location.${status}.title`)}
+      message={t(`common.location.${status}.message`)}
+      action={status === 'unavailable' ? undefined : settingsAction}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { loadNetwork } from '@bora/core';
+
+export const network = loadNetwork();

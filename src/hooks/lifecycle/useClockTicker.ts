@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { tickClock } from '@/stores/clockStore';
+import { useDeviceStore } from '@/stores/deviceStore';
+
+const TICK_INTERVAL_MS = 1000;
+
+/** Runs the app's one clock tick while the app is in the foreground. */
+export function useClockTicker(): void {
+  const isForeground = useDeviceStore((device) => device.isForeground);
+
+  useEffect(() => {
+    if (!isForeground) return undefined;
+    const intervalId = setInterval(tickClock, TICK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [isForeground]);
+}

@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { useDependencies } from '@/contexts/DependenciesContext';
+import type { LocationSource } from '@/services/location/locationSource';
+import { useDeviceStore } from '@/stores/deviceStore';
+import {
+  recordLocationAccess,
+  recordLocationFix,
+  recordLocationTimeout,
+  useLocationStore,
+} from '@/stores/locationStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+const FIRST_FIX_TIMEOUT_MS = 15_000;
+
+function startLocationWatch(locationSource: LocationSource): () => void {
+  let isStopped = false;
+  let stopWatch: (() => void) | undefined;
+  const timeoutId = setTimeout(recordLocationTimeout, FIRST_FIX_TIMEOUT_MS);
+
+  locationSource.getAccess().then((access) => {
+    if (isStopped) return;
+    recordLocationAccess(access);
+    if (access === 'granted') stopWatch = locationSource.watchPosition(recordLocationFix);
+  }, recordLocationTimeout);
+
+  return () => {
+    isStopped = true;
+    clearTimeout(timeoutId);
+    stopWatch?.();
+  };
+}
+
+/** Watches the position in the foreground only. Each return re-reads the permission. */
+export function useLocationWatch(): void {
+  const { locationSource } = useDependencies();
+  const isForeground = useDeviceStore((device) => device.isForeground);
+  const isGpsMode = useSettingsStore((settings) => settings.originMode === 'gps');
+  const requestCount = useLocationStore((location) => location.requestCount);
+
+  useEffect(
+    () => (isForeground && isGpsMode ? startLocationWatch(locationSource) : undefined),
+    [locationSource, isForeground, isGpsMode, requestCount],
+  );
+}

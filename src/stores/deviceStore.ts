@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+interface DeviceState {
+  isOnline: boolean;
+  isForeground: boolean;
+  /** Storage keys whose last write failed, usually because the phone is full. */
+  unsavedKeys: string[];
+}
+
+export const useDeviceStore = create<DeviceState>()(() => ({
+  isOnline: true,
+  isForeground: true,
+  unsavedKeys: [],
+}));
+
+export function recordWriteResult(storageKey: string, isSaved: boolean): void {
+  useDeviceStore.setState(({ unsavedKeys }) => {
+    const otherKeys = unsavedKeys.filter((key) => key !== storageKey);
+    return { unsavedKeys: isSaved ? otherKeys : [...otherKeys, storageKey] };
+  });
+}
