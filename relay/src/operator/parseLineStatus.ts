@@ -5,7 +5,8 @@ import { createNotice } from './notice';
 import type { OperatorCodes } from './operatorCodes';
 
 const CLOSED_SHORT_STATES = ['encerrada', 'interrompida'];
-const NO_NOTICE_TEXTS = ['', 'ok'];
+/** The last is the ordinary night closure, which alerts tell from an interruption by this. */
+const NO_NOTICE_TEXTS = ['', 'ok', 'circulacao encerrada'];
 
 const statusFieldsSchema = z.record(z.string(), z.string().trim().optional().catch(undefined));
 
