@@ -1,2 +1,15 @@
+export * from '../collections/groupBy';
+export * from './dataset/datasetFormat';
+export * from './dataset/parseStreetDataset';
+export { StreetDatasetError } from './dataset/streetDatasetError';
+export * from './geocoding/houseNumber';
+export { listSingleEdits } from './geocoding/spelling';
+export * from './geocoding/streetGeocoder';
+export { tokenizeAddress, tokenizeName } from './geocoding/tokenizer';
+export { classifyWord } from './geocoding/nameAlignment';
+export { expandAbbreviation } from './geocoding/vocabulary';
 export * from './polyline';
+export * from './projection';
+export { estimateDescentSeconds } from './routing/stationAccess';
+export * from './routing/streetRouter';
 export * from './walkingSpeed';

@@ -1,0 +1,75 @@
+import type { AddressMatch } from '../../models';
+import type { NameAlignment } from './nameAlignment';
+
+/** Results are ordered by the sum of the penalties that apply to them, lowest first. */
+export const PENALTIES = {
+  stopWord: 1,
+  omittedStreetType: 3,
+  omittedTitle: 5,
+  omittedKeyword: 8,
+  prefix: 6,
+  reordered: 12,
+  spacing: 14,
+  typo: 22,
+  extraQualifier: 24,
+  /** For each token that is read as a floor, postcode or locality and not as part of the name. */
+  suffixToken: 4,
+  /** For the least important feature; the most important has none. */
+  importance: 10,
+  /** For a result at the edge of the locality that the query names; its centre has none. */
+  localityDistance: 30,
+};
+
+/** Applies when the query has a house number. */
+export const PENALTY_BY_PRECISION: Record<AddressMatch['precision'], number> = {
+  exact: 0,
+  interpolated: 7,
+  street: 12,
+  place: 20,
+};
+
+/** A result this much worse than the best one is noise. */
+export const MAX_PENALTY_GAP = 22;
+
+/** Shorter words are one edit from too many others to be corrected with no word beside them. */
+const MIN_SOLE_TYPO_LENGTH = 5;
+/** The same, when the word is also only a part of the name. */
+const MIN_PARTIAL_TYPO_LENGTH = 8;
+
+/** `isUnfinished` is true when the rider may still be typing the name. */
+export function isPlausibleMatch(
+  alignment: NameAlignment,
+  { tokenCount, isUnfinished }: { tokenCount: number; isUnfinished: boolean },
+): boolean {
+  const { extra, omitted, typoToken, matchedKeywordCount, isReordered } = alignment;
+  const isComplete = omitted.keyword === 0;
+
+  // "Rua Fontes Pereira de Melo" is the avenue, but "Travessa Augusta" is not "Rua Augusta".
+  const extraQualifierCount = extra.streetType + extra.title;
+  if (extraQualifierCount > 0) {
+    const matchedWordCount = tokenCount - extraQualifierCount;
+    const isVerbatim = typoToken === null && !isReordered && alignment.prefixCount === 0;
+    return extraQualifierCount === 1 && isComplete && isVerbatim && matchedWordCount >= 2;
+  }
+  if (isReordered && typoToken !== null) return false;
+  if (!isUnfinished && (omitted.keyword > matchedKeywordCount || matchedKeywordCount === 0)) {
+    return false;
+  }
+  if (typoToken === null || matchedKeywordCount >= 2) return true;
+  if (isComplete) return tokenCount >= 2 || typoToken.length >= MIN_SOLE_TYPO_LENGTH;
+  return typoToken.length >= MIN_PARTIAL_TYPO_LENGTH;
+}
+
+export function calculateNamePenalty(alignment: NameAlignment): number {
+  const { extra, omitted, prefixCount, typoToken, isReordered } = alignment;
+  return (
+    (omitted.stopWord + extra.stopWord) * PENALTIES.stopWord +
+    omitted.streetType * PENALTIES.omittedStreetType +
+    omitted.title * PENALTIES.omittedTitle +
+    omitted.keyword * PENALTIES.omittedKeyword +
+    (extra.streetType + extra.title) * PENALTIES.extraQualifier +
+    prefixCount * PENALTIES.prefix +
+    (typoToken === null ? 0 : PENALTIES.typo) +
+    (isReordered ? PENALTIES.reordered : 0)
+  );
+}

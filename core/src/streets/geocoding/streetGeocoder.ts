@@ -1,0 +1,83 @@
+import type { AddressMatch, Geocoder } from '../../models';
+import type { StreetDataset } from '../dataset/parseStreetDataset';
+import { createPlanarProjection } from '../projection';
+import { parseAddressQuery, type QueryInterpretation } from './addressQuery';
+import { locateFeature, type FeatureLocation } from './gazetteer';
+import { calculateRelativeDistance, createLocalityIndex } from './localityIndex';
+import { createNameSearch, type NameSearch } from './nameSearch';
+import { MAX_PENALTY_GAP, PENALTIES, PENALTY_BY_PRECISION } from './ranking';
+
+const MAX_RESULT_COUNT = 8;
+
+interface Candidate {
+  feature: number;
+  location: FeatureLocation;
+  penalty: number;
+}
+
+export function createStreetGeocoder(dataset: StreetDataset): Geocoder {
+  const { gazetteer, nameIndex } = dataset;
+  const projection = createPlanarProjection(dataset.origin);
+  const localityIndex = createLocalityIndex(dataset.localities);
+
+  function findCandidates(
+    interpretation: QueryInterpretation,
+    searchNames: NameSearch,
+  ): Candidate[] {
+    const { nameTokens, houseNumber, isUnfinished, localityTokens } = interpretation;
+    const hasLocality = localityTokens.length > 0;
+    const localities = hasLocality ? localityIndex.findLocalities(localityTokens) : [];
+    if (hasLocality && localities.length === 0) return [];
+
+    return searchNames(nameTokens, isUnfinished).flatMap(({ feature, penalty: namePenalty }) => {
+      if (houseNumber && !gazetteer.streetFlags[feature]) return [];
+      const location = locateFeature(gazetteer, feature, houseNumber);
+      const distance = hasLocality ? calculateRelativeDistance(localities, location.point) : 0;
+      if (distance > 1) return [];
+
+      const penalty =
+        namePenalty +
+        (houseNumber ? PENALTY_BY_PRECISION[location.precision] : 0) +
+        interpretation.suffixTokenCount * PENALTIES.suffixToken +
+        distance * PENALTIES.localityDistance +
+        (feature / gazetteer.names.length) * PENALTIES.importance;
+      return { feature, location, penalty };
+    });
+  }
+
+  function buildMatch({ label, point, precision }: FeatureLocation): AddressMatch {
+    const neighbourhood = localityIndex.findNeighbourhoodName(point);
+    return { label, ...projection.unprojectPoint(point), neighbourhood, precision };
+  }
+
+  function findMatches(query: string): AddressMatch[] {
+    const { interpretations, abbreviatedTokens } = parseAddressQuery(query);
+    const searchNames = createNameSearch(nameIndex, abbreviatedTokens);
+    const candidates = interpretations.flatMap((reading) => findCandidates(reading, searchNames));
+    return disambiguateLabels(selectBestLocations(candidates).map(buildMatch));
+  }
+
+  return { findAddresses: (query) => Promise.resolve(findMatches(query)) };
+}
+
+/** At most one location for each feature, best first. */
+function selectBestLocations(candidates: Candidate[]): FeatureLocation[] {
+  const sortedCandidates = [...candidates].sort((left, right) => left.penalty - right.penalty);
+  const locationByFeature = new Map<number, FeatureLocation>();
+  for (const { feature, location, penalty } of sortedCandidates) {
+    if (penalty - sortedCandidates[0]!.penalty >= MAX_PENALTY_GAP) break;
+    if (!locationByFeature.has(feature)) locationByFeature.set(feature, location);
+    if (locationByFeature.size === MAX_RESULT_COUNT) break;
+  }
+  return [...locationByFeature.values()];
+}
+
+/** Appends the neighbourhood to each label that several matches share. */
+function disambiguateLabels(matches: AddressMatch[]): AddressMatch[] {
+  return matches.map((match) => {
+    const { label, neighbourhood } = match;
+    const isShared = matches.some((other) => other !== match && other.label === label);
+    if (!isShared || !neighbourhood || neighbourhood === label) return match;
+    return { ...match, label: `${label}, ${neighbourhood}` };
+  });
+}

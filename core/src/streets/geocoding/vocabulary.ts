@@ -1,0 +1,122 @@
+/** Portuguese address vocabulary, in the form that `tokenizeAddress` produces. */
+
+/** Each full word with its space-separated abbreviations. */
+type AbbreviationTable = Record<string, string>;
+
+const STREET_TYPES: AbbreviationTable = {
+  rua: 'r',
+  avenida: 'av ave avd avda aven avenue',
+  travessa: 'tv trav trv tr',
+  praca: 'pc pca pr prc',
+  praceta: 'pct pcta prct',
+  largo: 'lg lgo lrg',
+  calcada: 'cc calc cal cda',
+  calcadinha: 'ccnh',
+  estrada: 'estr est',
+  alameda: 'al alam',
+  azinhaga: 'az azinh',
+  beco: 'bc',
+  escadinhas: 'esc escad escnh',
+  rotunda: 'rot',
+  patio: 'pto',
+  caminho: 'cam',
+  impasse: 'imp',
+  passeio: 'pass',
+};
+
+const TITLES: AbbreviationTable = {
+  doutor: 'dr dout',
+  doutora: 'dra dr',
+  engenheiro: 'eng engo',
+  engenheira: 'enga eng',
+  professor: 'prof',
+  professora: 'profa prof',
+  arquiteto: 'arq arqt arqto arquitecto',
+  dom: 'd',
+  dona: 'd dna',
+  padre: 'pe',
+  frei: 'fr',
+  general: 'gen gal',
+  almirante: 'alm almte alte',
+  marechal: 'mal mar',
+  brigadeiro: 'brig',
+  coronel: 'cel cor',
+  comandante: 'cmdt cmdte cmte cte com',
+  major: 'maj',
+  capitao: 'cap',
+  tenente: 'ten',
+  sargento: 'sarg sgt',
+  conselheiro: 'cons',
+  presidente: 'pres',
+  cardeal: 'card',
+  ator: 'actor',
+  atriz: 'actriz',
+};
+
+const OTHER_WORDS: AbbreviationTable = {
+  sao: 's',
+  santo: 'sto st s',
+  santa: 'sta st s',
+  nossa: 'n nsa',
+  senhor: 'sr',
+  senhora: 'sra sr s',
+  marques: 'marq mq',
+  visconde: 'visc',
+  duque: 'dq',
+  bairro: 'br bo',
+  quinta: 'qta qt',
+  urbanizacao: 'urb',
+  jardim: 'jd jard',
+  parque: 'pq',
+  campo: 'cpo',
+  hospital: 'hosp',
+  primeiro: '1 1o',
+};
+
+/** The word at index `i` spells `i + 1`. */
+export const NUMBER_WORDS = splitWords(`um dois tres quatro cinco seis sete oito nove dez onze doze
+  treze catorze quinze dezasseis dezassete dezoito dezanove vinte`);
+
+export const STOP_WORDS = new Set(splitWords('de da do das dos d e a o as os ao aos'));
+export const STREET_TYPE_WORDS = listWords(STREET_TYPES);
+export const TITLE_WORDS = listWords(TITLES);
+
+/** Words that describe a floor or a door. */
+export const UNIT_WORDS = new Set(
+  splitWords(`andar piso rc cv cave subcave sobreloja loja lj esq esqo esquerdo esquerda dto dta dt
+    drt drto dir direito direita frente frt fte ft tras traseiras apartamento apart apto apt ap
+    porta sala bloco bl fracao fraccao floor flat left right sal th tv mf st`),
+);
+
+const ABBREVIATION_PAIRS = [
+  ...[STREET_TYPES, TITLES, OTHER_WORDS].flatMap(listPairs),
+  ...NUMBER_WORDS.map((word, index) => ({ word, abbreviation: String(index + 1) })),
+];
+
+/** The words that `token` abbreviates, most common first. */
+export function expandAbbreviation(token: string): string[] {
+  return ABBREVIATION_PAIRS.filter((pair) => pair.abbreviation === token).map(({ word }) => word);
+}
+
+/** The other spellings of `token`. Map data has abbreviations too, so this works both ways. */
+export function listSynonyms(token: string): string[] {
+  const expansions = expandAbbreviation(token);
+  const abbreviations = ABBREVIATION_PAIRS.filter(
+    ({ word }) => word === token || expansions.includes(word),
+  ).map(({ abbreviation }) => abbreviation);
+  return [...expansions, ...abbreviations];
+}
+
+function splitWords(text: string): string[] {
+  return text.split(/\s+/);
+}
+
+function listPairs(table: AbbreviationTable) {
+  return Object.entries(table).flatMap(([word, abbreviations]) =>
+    splitWords(abbreviations).map((abbreviation) => ({ word, abbreviation })),
+  );
+}
+
+function listWords(table: AbbreviationTable): Set<string> {
+  return new Set(listPairs(table).flatMap(({ word, abbreviation }) => [word, abbreviation]));
+}
