@@ -1,0 +1,112 @@
+import {
+  groupBy,
+  type EncodedStreetDataset,
+  type PlanarPoint,
+  type PlanarProjection,
+} from '@bora/core';
+import type { SourceNode, SourcePath } from '../streetSource';
+import { findComponents } from './components';
+import { encodeDeltas, encodePoints } from './encodeColumns';
+
+/** A smaller component, such as the paths of a gated estate, would trap the walks that snap to it. */
+const MIN_COMPONENT_JUNCTION_COUNT = 500;
+/** Lowers that minimum for a small extract. */
+const MIN_COMPONENT_FRACTION_OF_LARGEST = 0.25;
+
+const MORTON_CELL_METERS = 8;
+const MORTON_BITS_PER_AXIS = 24;
+
+interface Edge {
+  source: SourceNode;
+  target: SourceNode;
+  shapeNodes: SourceNode[];
+  isSteps: boolean;
+}
+
+export function compileGraph(
+  paths: SourcePath[],
+  { projectPoint }: PlanarProjection,
+): EncodedStreetDataset['graph'] {
+  const allEdges = splitAtJunctions(paths);
+  const components = findLargeComponents(allEdges).map((nodes) =>
+    sortSpatially(nodes, projectPoint),
+  );
+  const nodes = components.flat();
+  const indexByNodeId = new Map(nodes.map(({ id }, index) => [id, index]));
+  const getIndex = ({ id }: SourceNode) => indexByNodeId.get(id)!;
+
+  const edges = allEdges
+    .filter(({ source }) => indexByNodeId.has(source.id))
+    .map((edge) => (getIndex(edge.source) <= getIndex(edge.target) ? edge : reverseEdge(edge)))
+    .sort((left, right) => getIndex(left.source) - getIndex(right.source));
+
+  return {
+    nodes: encodePoints(nodes.map(projectPoint)),
+    componentSizes: components.map((component) => component.length),
+    edgeNodes: encodeDeltas(edges.flatMap(({ source, target }) => [source, target]).map(getIndex)),
+    stepFlags: edges.map(({ isSteps }) => Number(isSteps)),
+    shapePointCounts: edges.map(({ shapeNodes }) => shapeNodes.length),
+    shapePoints: encodePoints(edges.flatMap(({ shapeNodes }) => shapeNodes).map(projectPoint)),
+  };
+}
+
+function splitAtJunctions(paths: SourcePath[]): Edge[] {
+  const useCountByNodeId = new Map<number, number>();
+  for (const { id } of paths.flatMap(({ nodes }) => nodes)) {
+    useCountByNodeId.set(id, (useCountByNodeId.get(id) ?? 0) + 1);
+  }
+
+  const edges: Edge[] = [];
+  for (const { nodes, isSteps } of paths) {
+    let sourceIndex = 0;
+    for (let index = 1; index < nodes.length; index++) {
+      const target = nodes[index]!;
+      if (index < nodes.length - 1 && useCountByNodeId.get(target.id) === 1) continue;
+      const shapeNodes = nodes.slice(sourceIndex + 1, index);
+      edges.push({ source: nodes[sourceIndex]!, target, shapeNodes, isSteps });
+      sourceIndex = index;
+    }
+  }
+  return edges;
+}
+
+function reverseEdge({ source, target, shapeNodes, isSteps }: Edge): Edge {
+  return { source: target, target: source, shapeNodes: [...shapeNodes].reverse(), isSteps };
+}
+
+function findLargeComponents(edges: Edge[]): SourceNode[][] {
+  const edgesByNodeId = groupBy([...edges, ...edges.map(reverseEdge)], ({ source }) => source.id);
+  const components = findComponents([...edgesByNodeId.keys()], (nodeId) =>
+    edgesByNodeId.get(nodeId)!.map(({ target }) => target.id),
+  ).sort((left, right) => right.length - left.length);
+
+  const largestSize = components[0]?.length ?? 0;
+  const minSize = Math.min(
+    MIN_COMPONENT_JUNCTION_COUNT,
+    largestSize * MIN_COMPONENT_FRACTION_OF_LARGEST,
+  );
+  return components
+    .filter((nodeIds) => nodeIds.length >= minSize)
+    .map((nodeIds) => nodeIds.map((nodeId) => edgesByNodeId.get(nodeId)![0]!.source));
+}
+
+/** Z-order keeps neighbours close in the columns, which makes deltas small and blocks compact. */
+function sortSpatially(
+  nodes: SourceNode[],
+  projectPoint: PlanarProjection['projectPoint'],
+): SourceNode[] {
+  return nodes
+    .map((node) => ({ node, code: calculateMortonCode(projectPoint(node)) }))
+    .sort((left, right) => left.code - right.code)
+    .map(({ node }) => node);
+}
+
+function calculateMortonCode({ x, y }: PlanarPoint): number {
+  const column = Math.floor(x / MORTON_CELL_METERS);
+  const row = Math.floor(y / MORTON_CELL_METERS);
+  let code = 0;
+  for (let bit = MORTON_BITS_PER_AXIS - 1; bit >= 0; bit--) {
+    code = code * 4 + ((row >> bit) & 1) * 2 + ((column >> bit) & 1);
+  }
+  return code;
+}
