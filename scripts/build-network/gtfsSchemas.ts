@@ -14,18 +14,24 @@ const dateSchema = z
   .pipe(z.iso.date())
   .transform(Date.parse);
 
+/** Text that riders see: no control characters, and accents in composed form. */
+const nameSchema = z
+  .string()
+  .regex(/^\P{Cc}+$/u)
+  .normalize();
+
 const flagSchema = z.enum(['0', '1']).transform((flag) => flag === '1');
 
 export const routeRowSchema = z.object({
   route_id: z.string(),
-  route_short_name: z.string(),
-  route_long_name: z.string(),
+  route_short_name: nameSchema,
+  route_long_name: nameSchema,
 });
 export type RouteRow = Located<z.output<typeof routeRowSchema>>;
 
 export const stopRowSchema = z.object({
   stop_id: z.string(),
-  stop_name: z.string().normalize(),
+  stop_name: nameSchema,
   stop_lat: z.coerce.number().min(-90).max(90),
   stop_lon: z.coerce.number().min(-180).max(180),
   parent_station: z.string().optional(),

@@ -31,7 +31,9 @@ function parseCsv(fileName: string, bytes: Uint8Array): CsvRecord[] {
 function validateColumns(fileName: string, columns: string[], rowSchema: z.ZodObject): void {
   for (const [column, schema] of Object.entries<z.ZodType>(rowSchema.shape)) {
     if (!columns.includes(column) && !schema.safeParse(undefined).success) {
-      throw new Error(`${fileName}: required column ${column} is missing`);
+      throw new Error(
+        `${fileName}: required column ${column} is missing from the comma-separated header "${columns.join()}"`,
+      );
     }
     if (columns.indexOf(column) !== columns.lastIndexOf(column)) {
       throw new Error(`${fileName}: column ${column} is duplicated`);

@@ -102,6 +102,8 @@ describe('a broken feed', () => {
     ['stop_times.txt', 'M1', 'X', 'stop_times.txt row 3: stop_id "X" is not defined'],
     ['stop_times.txt', /,W,2$/, '', /stop_times.txt: .* line 7/],
     ['stop_times.txt', /\nT1.*/g, '', 'trips.txt row 3: trip_id "T1" needs at least 2 rows'],
+    ['stops.txt', /,/g, ';', 'missing from the comma-separated header "stop_id;stop_name'],
+    ['stops.txt', 'Oeste', 'Oes\tte', 'stops.txt row 2: stop_name is invalid'],
     ['stops.txt', '38.7', '', 'stops.txt row 2: stop_lat is invalid'],
     ['stops.txt', 'E,Este', 'W,Este', 'stops.txt row 5: stop_id "W" is duplicated'],
     ['trips.txt', 'daily', 'never', 'trips.txt row 2: service_id "never" is not defined'],
