@@ -10,11 +10,14 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string; spokenLabel?: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** The card is then the track. */
+  isInCard?: boolean;
 }
 
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
-  const { label, options, value, onChange } = props;
+  const { label, options, value, onChange, isInCard } = props;
   const styles = useStyleSheet(buildStyles);
+  const selectedStyle = isInCard ? styles.selectedInCard : styles.selectedOnTrack;
 
   function selectValue(selectedValue: Value) {
     playSelectionHaptic();
@@ -22,7 +25,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.segments, !isInCard && styles.track]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,7 +35,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
             aria-label={option.spokenLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, isSelected && selectedStyle]}
           >
             <AppText variant="bodyStrong" color={isSelected ? 'accent' : 'text'}>
               {option.label}
@@ -46,13 +49,9 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
 
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    track: {
-      ...corners.sheet,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      padding: 3,
-      backgroundColor: colors.control,
-    },
-    segment: { ...corners.pill, flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
-    selectedSegment: { ...shadows.card, backgroundColor: colors.controlSelected },
+    segments: { flexDirection: 'row', flexWrap: 'wrap', padding: 3 },
+    track: { ...corners.sheet, backgroundColor: colors.control },
+    segment: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
+    selectedOnTrack: { ...corners.pill, ...shadows.card, backgroundColor: colors.controlSelected },
+    selectedInCard: { borderRadius: 13, backgroundColor: colors.accentTint },
   });

@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
 import { Banner } from '@/components/common/Banner';
-import { useLocationStore, type LocationStatus } from '@/stores/locationStore';
-
-function openLocationSettings(status: LocationStatus): Promise<void> {
-  return Platform.OS === 'android' && status === 'servicesOff'
-    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
-    : Linking.openSettings();
-}
+import { openLocationSettings } from '@/services/location/locationSettings';
+import { useLocationStore } from '@/stores/locationStore';
 
 /** Renders nothing unless the location is denied, off, imprecise or not arriving. */
 export function LocationProblemBanner() {
