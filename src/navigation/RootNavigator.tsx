@@ -8,6 +8,7 @@ import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { RouteDetailScreen } from '@/screens/RouteDetailScreen';
 import { StationDetailScreen } from '@/screens/StationDetailScreen';
 import { StationWalkScreen } from '@/screens/StationWalkScreen';
+import { TrainListScreen } from '@/screens/TrainListScreen';
 import { TripPlaceSearchScreen } from '@/screens/TripPlaceSearchScreen';
 import { WalkingPaceScreen } from '@/screens/WalkingPaceScreen';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -30,6 +31,7 @@ export function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="StationDetail" component={StationDetailScreen} />
           <Stack.Screen name="StationWalk" component={StationWalkScreen} />
+          <Stack.Screen name="TrainList" component={TrainListScreen} />
           <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
           <Stack.Screen name="TripPlaceSearch" component={TripPlaceSearchScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />

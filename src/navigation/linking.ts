@@ -11,6 +11,7 @@ export const linking: LinkingOptions<StackParams> = {
         screens: { Stations: '', Map: 'map', Trip: 'trip', Status: 'lines', Settings: 'settings' },
       },
       StationDetail: 'station/:stationId',
+      TrainList: 'trains',
     },
   },
 };

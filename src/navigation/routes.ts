@@ -28,6 +28,7 @@ export type StackParams = {
   /** `stationId` may come from a deep link, so it may be unknown. */
   StationDetail: { stationId: string };
   StationWalk: { stationId: string };
+  TrainList: undefined;
   RouteDetail: { routeId: string };
   TripPlaceSearch: { field: 'from' | 'to' | 'home' | 'work' };
   AlertSetup: AlertSetupParams;

@@ -1,4 +1,4 @@
-import { searchStations } from '@bora/core';
+import { searchStations, type AddressMatch } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GroupedList } from '@/components/common/GroupedList';
@@ -61,19 +61,34 @@ export function PlaceSuggestions({ query, includesStations, onSelect }: PlaceSug
             />
           ))}
           {matches?.map((match) => (
-            <ListRow
+            <AddressRow
               key={`${match.label}@${match.lat},${match.lon}`}
-              leading={<IconCircle icon={PRECISION_ICONS[match.precision]} size={32} />}
-              title={match.label}
-              subtitle={[match.neighbourhood, t(`common.places.precision.${match.precision}`)]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() => onSelect(createAddressPlace(match))}
+              match={match}
+              onSelect={onSelect}
             />
           ))}
         </GroupedList>
       )}
       <StreetsDownloadStatus />
     </>
+  );
+}
+
+interface AddressRowProps {
+  match: AddressMatch;
+  onSelect: (place: Place) => void;
+}
+
+function AddressRow({ match, onSelect }: AddressRowProps) {
+  const { t } = useTranslation();
+  const place = createAddressPlace(match);
+  const precision = t(`common.places.precision.${match.precision}`);
+  return (
+    <ListRow
+      leading={<IconCircle icon={PRECISION_ICONS[match.precision]} size={32} />}
+      title={place.label}
+      subtitle={place.neighbourhood ? `${place.neighbourhood} · ${precision}` : precision}
+      onPress={() => onSelect(place)}
+    />
   );
 }

@@ -16,5 +16,7 @@ export function createStationPlace({ id, name, lat, lon }: Station): Place {
 }
 
 export function createAddressPlace({ label, lat, lon, neighbourhood }: AddressMatch): Place {
-  return { label, lat, lon, neighbourhood: neighbourhood ?? undefined };
+  // The geocoder appends the neighbourhood to a label that several results share.
+  if (neighbourhood === null || label.endsWith(neighbourhood)) return { label, lat, lon };
+  return { label, lat, lon, neighbourhood };
 }
