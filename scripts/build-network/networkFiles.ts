@@ -1,7 +1,8 @@
-import { mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Network } from '@bora/core';
 import { unzipSync } from 'fflate';
+import { writeFileAtomically } from '../writeFileAtomically';
 import type { GtfsFiles } from './gtfsTable';
 
 /** Keys are base names, because some archives hold the tables inside a directory. */
@@ -19,14 +20,6 @@ function serializeNetwork(network: Network): string {
   return `${JSON.stringify(network).replace(/\},(?=\{"|"[^"]+":)/g, '},\n')}\n`;
 }
 
-/** Replaces `outputPath` atomically: a failure leaves the previous file intact. */
 export function writeNetwork(network: Network, outputPath: string): void {
-  const temporaryPath = `${outputPath}.${process.pid}.tmp`;
-  mkdirSync(path.dirname(outputPath), { recursive: true });
-  try {
-    writeFileSync(temporaryPath, serializeNetwork(network));
-    renameSync(temporaryPath, outputPath);
-  } finally {
-    rmSync(temporaryPath, { force: true });
-  }
+  writeFileAtomically(outputPath, serializeNetwork(network));
 }

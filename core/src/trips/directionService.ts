@@ -1,4 +1,5 @@
 import { getSegmentSeconds, projectTrainRuns } from '../arrivals';
+import { groupBy } from '../collections/groupBy';
 import type { Arrival, DepartureSource, Direction, Line, LineState, RideTime } from '../models';
 import type { Network } from '../network';
 
@@ -52,19 +53,13 @@ export function buildDirectionService(data: TransitData, direction: Direction): 
   return { network: data.network, direction, lineState, rideTimes, offsetSeconds, liveDepartures };
 }
 
-function groupByDirectionId<Item extends { directionId: string }>(items: Item[]) {
-  const groups: Record<string, Item[]> = {};
-  for (const item of items) (groups[item.directionId] ??= []).push(item);
-  return groups;
-}
-
 /** Groups the snapshots first, so that the cost is linear in the size of the network. */
 export function buildDirectionServices(data: TransitData): DirectionService[] {
-  const arrivalGroups = groupByDirectionId(data.arrivals);
-  const rideTimeGroups = groupByDirectionId(data.rideTimes ?? []);
+  const arrivalGroups = groupBy(data.arrivals, ({ directionId }) => directionId);
+  const rideTimeGroups = groupBy(data.rideTimes ?? [], ({ directionId }) => directionId);
   return data.network.directions.map((direction) => {
-    const arrivals = arrivalGroups[direction.id] ?? [];
-    const rideTimes = rideTimeGroups[direction.id];
+    const arrivals = arrivalGroups.get(direction.id) ?? [];
+    const rideTimes = rideTimeGroups.get(direction.id);
     return buildDirectionService({ ...data, arrivals, rideTimes }, direction);
   });
 }

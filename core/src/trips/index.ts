@@ -1,6 +1,5 @@
 export { findNextDeparture, type NextDepartureQuery } from './departures';
 export type { Departure, TransitData } from './directionService';
-export { TRANSFER_SECONDS } from './journey';
 export { planTrip, type TripQuery } from './planTrip';
 export * from './retimeRoute';
 export * from './routeSummary';

@@ -1,4 +1,5 @@
-import type { WalkEstimate } from '../models';
+import { calculateLeaveTime, type LeadTime } from '../alerts/leaveTime';
+import { DEFAULT_BUFFER_SECONDS, type WalkEstimate } from '../models';
 import { findSectionDeparture, type RideSection } from './departures';
 import type { Departure } from './directionService';
 
@@ -30,6 +31,17 @@ export function findRide(section: RideSection, earliestMs: number): Ride | null 
 /** The last moment to start walking for the first train. */
 export function getLatestStartMs({ accessWalk, rides }: Journey): number {
   return rides[0]!.departure.arrivalMs - accessWalk.seconds * 1000;
+}
+
+/** A rider who starts on the platform needs no buffer. */
+export function getLeadTime({ seconds }: WalkEstimate): LeadTime {
+  return { walkSeconds: seconds, bufferSeconds: seconds > 0 ? DEFAULT_BUFFER_SECONDS : 0 };
+}
+
+/** When to start walking to have the default buffer, or as much of it as `notBeforeMs` leaves. */
+export function getBufferedStartMs({ accessWalk, rides }: Journey, notBeforeMs: number): number {
+  const leaveAtMs = calculateLeaveTime(rides[0]!.departure.arrivalMs, getLeadTime(accessWalk));
+  return Math.max(leaveAtMs, notBeforeMs);
 }
 
 export function getEndMs({ rides, egressWalk }: Journey): number {

@@ -3,7 +3,7 @@ import { findStation, getNetworkServiceWindow } from '../network';
 import { HOUR_MS } from '../time';
 import { buildRoute } from './buildRoute';
 import type { TransitData } from './directionService';
-import { getEndMs, getLatestStartMs, type Journey } from './journey';
+import { getBufferedStartMs, getEndMs, getLatestStartMs, type Journey } from './journey';
 import { buildSearchGraph, type TripWalks } from './searchGraph';
 import { searchJourneys } from './searchJourneys';
 import { searchLatestJourneys } from './searchLatestJourneys';
@@ -56,7 +56,9 @@ export function planTrip(query: TripQuery): Route[] {
   const journeys = listJourneys(query);
   if (query.arriveByMs !== undefined) {
     const latestJourneys = selectJourneys(journeys, (journey) => -getLatestStartMs(journey));
-    return latestJourneys.map((journey) => buildRoute(journey, getLatestStartMs(journey)));
+    return latestJourneys.map((journey) =>
+      buildRoute(journey, getBufferedStartMs(journey, query.departAtMs)),
+    );
   }
 
   const limitMs = getScheduleLimitMs(query);

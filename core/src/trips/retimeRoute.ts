@@ -1,4 +1,4 @@
-import { SAME_RUN_TOLERANCE_MS } from '../arrivals';
+import { ARRIVING_THRESHOLD_SECONDS, SAME_RUN_TOLERANCE_MS } from '../arrivals';
 import type { RideLeg, Route } from '../models';
 import { getDirection } from '../network';
 import { buildRoute } from './buildRoute';
@@ -7,8 +7,8 @@ import { buildDirectionService, type TransitData } from './directionService';
 import { findRide, getLatestStartMs, TRANSFER_SECONDS, type Ride } from './journey';
 import { summarizeRoute } from './routeSummary';
 
-/** A train this much earlier than an estimate is taken to be the estimated train. */
-const EARLY_TRAIN_TOLERANCE_MS = 90_000;
+/** Under half of the shortest headway: two times this close at one platform are one train. */
+export const TRAIN_MATCH_TOLERANCE_MS = 90_000;
 
 function buildSection(data: TransitData, leg: RideLeg): RideSection {
   const direction = getDirection(data.network, leg.directionId);
@@ -20,7 +20,7 @@ function buildSection(data: TransitData, leg: RideLeg): RideSection {
 }
 
 /**
- * The path of `route` on the first train at or after `earliestTrainMs`, starting with no wait.
+ * The path of `route` on the first train at or after `earliestTrainMs`.
  * Null when one of its sections is not running.
  */
 export function retimeRoute(
@@ -38,11 +38,14 @@ export function retimeRoute(
     readyMs = ride.endMs + TRANSFER_SECONDS * 1000;
   }
   const journey = { accessWalk: summary.accessLeg.walk, rides, egressWalk: summary.egressLeg.walk };
-  return buildRoute(journey, getLatestStartMs(journey));
+  return buildRoute(journey, Math.min(route.startMs, getLatestStartMs(journey)));
 }
 
-/** `route` with current times, following its first train by id, else by time. */
-export function refreshRoute(route: Route, data: TransitData): Route | null {
+/**
+ * `route` with current times, following its first train by id, else by time. Once that train has
+ * left, the route is returned unchanged, because the rider may be on it.
+ */
+export function refreshRoute(route: Route, data: TransitData, nowMs: number): Route | null {
   const { firstRide } = summarizeRoute(route);
   const { service, fromIndex } = buildSection(data, firstRide);
   const sameTrain = service.liveDepartures[fromIndex]?.find(
@@ -50,6 +53,8 @@ export function refreshRoute(route: Route, data: TransitData): Route | null {
       trainId === firstRide.trainId &&
       Math.abs(arrivalMs - firstRide.startMs) <= SAME_RUN_TOLERANCE_MS,
   );
-  const earliestTrainMs = sameTrain?.arrivalMs ?? firstRide.startMs - EARLY_TRAIN_TOLERANCE_MS;
+  if (!sameTrain && firstRide.startMs - nowMs <= ARRIVING_THRESHOLD_SECONDS * 1000) return route;
+
+  const earliestTrainMs = sameTrain?.arrivalMs ?? firstRide.startMs - TRAIN_MATCH_TOLERANCE_MS;
   return retimeRoute(route, data, earliestTrainMs);
 }

@@ -1,5 +1,6 @@
 import { calculateLeaveTime, type LeadTime } from '../alerts/leaveTime';
-import { DEFAULT_BUFFER_SECONDS, type RideLeg, type Route, type WalkLeg } from '../models';
+import type { RideLeg, Route, WalkLeg } from '../models';
+import { getLeadTime } from './journey';
 
 export interface RouteSummary {
   accessLeg: WalkLeg;
@@ -9,7 +10,7 @@ export interface RouteSummary {
   walkSeconds: number;
   /** The access walk with the default buffer. */
   leadTime: LeadTime;
-  /** When to leave for the first train by `leadTime`; may be before the route's `startMs`. */
+  /** When to leave for the first train by `leadTime`; never before the route's `startMs`. */
   leaveAtMs: number;
   hasScheduledTrain: boolean;
   rideTimeSource: 'measured' | 'mixed' | 'scheduled';
@@ -23,7 +24,7 @@ function getRideTimeSource(rides: RideLeg[]): RouteSummary['rideTimeSource'] {
   return isFullyMeasured ? 'measured' : 'mixed';
 }
 
-export function summarizeRoute({ legs }: Route): RouteSummary {
+export function summarizeRoute({ legs, startMs }: Route): RouteSummary {
   const [accessLeg, egressLeg] = legs.filter((leg) => leg.type === 'walk');
   const rides = legs.filter((leg) => leg.type === 'ride');
   const [firstRide] = rides;
@@ -32,7 +33,7 @@ export function summarizeRoute({ legs }: Route): RouteSummary {
     throw new Error(`legs must hold two walks and at least one ride, received [${legTypes}]`);
   }
 
-  const leadTime = { walkSeconds: accessLeg.seconds, bufferSeconds: DEFAULT_BUFFER_SECONDS };
+  const leadTime = getLeadTime(accessLeg.walk);
   return {
     accessLeg,
     egressLeg,
@@ -40,7 +41,7 @@ export function summarizeRoute({ legs }: Route): RouteSummary {
     firstRide,
     walkSeconds: accessLeg.seconds + egressLeg.seconds,
     leadTime,
-    leaveAtMs: calculateLeaveTime(firstRide.startMs, leadTime),
+    leaveAtMs: Math.max(startMs, calculateLeaveTime(firstRide.startMs, leadTime)),
     hasScheduledTrain: rides.some(({ source }) => source === 'scheduled'),
     rideTimeSource: getRideTimeSource(rides),
   };

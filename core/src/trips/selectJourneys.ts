@@ -1,6 +1,6 @@
 import { getEndMs, getRideLineId, listRideStationIds, type Journey } from './journey';
 
-export const MAX_ROUTE_COUNT = 3;
+const MAX_ROUTE_COUNT = 3;
 /** How much slower than the best journey an alternative may be. */
 const MAX_ALTERNATIVE_DELAY_MS = 12 * 60_000;
 /** Each ride beyond the best journey's count uses this much of that allowance. */

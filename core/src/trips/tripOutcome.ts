@@ -1,6 +1,6 @@
 import type { Route } from '../models';
 import { buildRoute } from './buildRoute';
-import { getEndMs, getLatestStartMs, getRideLineId, listRideStationIds } from './journey';
+import { getBufferedStartMs, getEndMs, getRideLineId, listRideStationIds } from './journey';
 import {
   findOvernightRideIndex,
   getScheduleLimitMs,
@@ -56,7 +56,9 @@ function planNextServiceDay(query: TripQuery): RouteResult | null {
   const firstTrainMs = journeys[0]?.rides[0]?.departure.arrivalMs;
   if (firstTrainMs === undefined) return null;
 
-  const routes = journeys.map((journey) => buildRoute(journey, getLatestStartMs(journey)));
+  const routes = journeys.map((journey) =>
+    buildRoute(journey, getBufferedStartMs(journey, limitMs)),
+  );
   const [overnightJourney] = selectJourneys(listJourneys(query), ({ rides }) => rides.length);
   const missedIndex = overnightJourney ? findOvernightRideIndex(overnightJourney, limitMs) : 0;
   const missedRide = missedIndex > 0 ? overnightJourney?.rides[missedIndex] : undefined;

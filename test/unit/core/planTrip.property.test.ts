@@ -103,11 +103,12 @@ describe('planTrip on random queries', () => {
     });
   });
 
-  it('misses arriveByMs when starting 1 s after the best route', () => {
+  it('misses arriveByMs after missing the first train of the best route by 1 s', () => {
     assertForAllQueries((query) => {
       const arriveByMs = NOW_MS + 3_600_000;
       const [route] = planTrip({ ...query, arriveByMs });
-      const departAtMs = route ? route.startMs + 1000 : query.departAtMs;
+      const waitSeconds = route?.legs.find(({ type }) => type === 'wait')!.seconds;
+      const departAtMs = route ? route.startMs + (waitSeconds + 1) * 1000 : query.departAtMs;
       expect(route?.endMs ?? arriveByMs).toBeLessThanOrEqual(arriveByMs);
       expect(createExhaustiveSearch(query)({ ...query, departAtMs })).toBeGreaterThan(arriveByMs);
     });

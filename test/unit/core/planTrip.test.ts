@@ -196,7 +196,7 @@ describe('service hours', () => {
 });
 
 describe('arriveByMs', () => {
-  it('starts as late as the last on-time train allows', () => {
+  it('starts a walk and a 1 min buffer before the last on-time train', () => {
     const [route] = planRoutes('AM', 'AR', {
       accessWalks: buildWalks({ AM: 120 }),
       arrivals: [300, 600, 900].map((etaSeconds) =>
@@ -205,7 +205,7 @@ describe('arriveByMs', () => {
       rideTimes: [ALAMEDA_TO_ARROIOS],
       arriveByMs: NOW_MS + 999_000,
     });
-    expect(route).toMatchObject({ startMs: NOW_MS + 480_000, endMs: NOW_MS + 700_000 });
+    expect(route).toMatchObject({ startMs: NOW_MS + 420_000, endMs: NOW_MS + 700_000 });
   });
 
   it('finds no route that would start before departAtMs', () => {

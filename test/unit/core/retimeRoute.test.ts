@@ -8,7 +8,7 @@ const query = buildTripQuery('AM', 'RO', {
 const [route] = planTrip(query);
 
 function refreshFirstRide(arrivals: Arrival[]) {
-  return summarizeRoute(refreshRoute(route, { ...query, arrivals })!).firstRide;
+  return summarizeRoute(refreshRoute(route, { ...query, arrivals }, NOW_MS)!).firstRide;
 }
 
 describe('retimeRoute', () => {
@@ -30,6 +30,10 @@ describe('refreshRoute', () => {
       buildArrival({ etaSeconds: 540 }),
     ];
     expect(refreshFirstRide(arrivals)).toMatchObject({ trainId: '21C', startMs: NOW_MS + 540_000 });
+  });
+
+  it('keeps the route once its first train has left', () => {
+    expect(refreshRoute(route, { ...query, arrivals: [] }, NOW_MS + 290_000)).toBe(route);
   });
 
   it('follows a first train whose id changed', () => {
