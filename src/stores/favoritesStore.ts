@@ -8,3 +8,11 @@ export const useFavoritesStore = createPersistedStore({
   schema: z.object({ favorites: z.array(favoriteSchema) }),
   createInitialState: () => ({ favorites: [] }),
 });
+
+export function toggleFavorite(stationId: string): void {
+  useFavoritesStore.setState(({ favorites }) => ({
+    favorites: favorites.some((favorite) => favorite.stationId === stationId)
+      ? favorites.filter((favorite) => favorite.stationId !== stationId)
+      : [...favorites, { stationId, addedAt: new Date().toISOString() }],
+  }));
+}
