@@ -59,5 +59,11 @@ export function TabNavigator() {
 const styles = StyleSheet.create({
   bar: { position: 'absolute', elevation: 0 },
   background: { flex: 1, borderWidth: 0 },
-  label: { flexShrink: 0, fontSize: 11, lineHeight: 14, marginHorizontal: -5 },
+  label: {
+    flexShrink: 0,
+    fontFamily: 'System',
+    fontSize: 11,
+    lineHeight: 14,
+    marginHorizontal: -5,
+  },
 });

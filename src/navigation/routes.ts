@@ -32,7 +32,7 @@ export type StackParams = {
   RouteDetail: { routeId: string };
   TripPlaceSearch: { field: 'from' | 'to' | 'home' | 'work' };
   AlertSetup: AlertSetupParams;
-  AlertOrigin: undefined;
+  AlertOrigin: AlertSetupParams;
   AddressSearch: undefined;
   WalkingPace: undefined;
   DeleteData: undefined;

@@ -12,7 +12,7 @@ import { useSettingsStore } from '@/stores/settingsStore';
 
 const FIRST_FIX_TIMEOUT_MS = 15_000;
 
-function startLocationWatch(locationSource: LocationSource): () => void {
+export function startLocationWatch(locationSource: LocationSource): () => void {
   let isStopped = false;
   let stopWatch: (() => void) | undefined;
   const timeoutId = setTimeout(recordLocationTimeout, FIRST_FIX_TIMEOUT_MS);

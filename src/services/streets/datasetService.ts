@@ -16,10 +16,13 @@ export interface DatasetDependencies {
   createStreetServices: (datasetJson: string) => StreetServices;
 }
 
-/** The platform reports decompressed bytes and no total, so the relay sends the total. */
-function getUncompressedLength(event: unknown): number {
-  const request = (event as ProgressEvent<XMLHttpRequest>).target;
-  return Number(request?.getResponseHeader('Uncompressed-Length'));
+/**
+ * Android reports no byte counts for a gzipped reply, so progress is the text received so far over
+ * the total that the relay announces.
+ */
+function getDownloadProgress({ target: request }: ProgressEvent<XMLHttpRequest>): number {
+  const totalLength = Number(request?.getResponseHeader('Uncompressed-Length'));
+  return request && totalLength > 0 ? request.responseText.length / totalLength : 0;
 }
 
 /** Resolves to null when `currentEtag` is still current. */
@@ -34,10 +37,8 @@ async function downloadDataset(
     responseType: 'text',
     timeout: DOWNLOAD_TIMEOUT_MS,
     validateStatus: (status) => status === HTTP_OK || status === HTTP_NOT_MODIFIED,
-    onDownloadProgress({ loaded, event }) {
-      const totalBytes = getUncompressedLength(event);
-      if (totalBytes > 0) onProgress(Math.min(1, loaded / totalBytes));
-    },
+    onDownloadProgress: ({ event }) =>
+      onProgress(getDownloadProgress(event as ProgressEvent<XMLHttpRequest>)),
   });
   if (response.status === HTTP_NOT_MODIFIED) return null;
   return { etag: String(response.headers.etag), json: response.data };
