@@ -45,14 +45,15 @@ function groupListedStops(direction: Direction, arrivals: Arrival[]): RunStop[][
 
 /** The train's stop after `stop`: the listed one, else a projection by the segment time. */
 function getNextStop(stop: RunStop, { segmentSeconds, listedStops }: DirectionStops): RunStop {
+  const { arrival, fetchedAtMs } = stop;
   const stationIndex = stop.stationIndex + 1;
   const arrivalMs = stop.arrivalMs + segmentSeconds[stop.stationIndex]! * 1000;
   const listedStop = listedStops[stationIndex]!.find(
     (candidate) =>
-      candidate.arrival.trainId === stop.arrival.trainId &&
+      candidate.arrival.trainId === arrival.trainId &&
       Math.abs(candidate.arrivalMs - arrivalMs) <= SAME_RUN_TOLERANCE_MS,
   );
-  return listedStop ?? { ...stop, stationIndex, arrivalMs, source: 'projected' };
+  return listedStop ?? { stationIndex, arrivalMs, source: 'projected', arrival, fetchedAtMs };
 }
 
 /**
@@ -105,11 +106,13 @@ export function projectTrainRuns(
   const listedStops = groupListedStops(direction, arrivals);
   const visitedStops = new Set<RunStop>();
   const runs: TrainRun[] = [];
-  for (const firstStop of listedStops.flat()) {
-    if (visitedStops.has(firstStop)) continue;
-    const run = projectRun(firstStop, { stationIds, segmentSeconds, listedStops });
-    for (const stop of run.stops) visitedStops.add(stop);
-    runs.push(run);
+  for (const stationStops of listedStops) {
+    for (const firstStop of stationStops) {
+      if (visitedStops.has(firstStop)) continue;
+      const run = projectRun(firstStop, { stationIds, segmentSeconds, listedStops });
+      for (const stop of run.stops) visitedStops.add(stop);
+      runs.push(run);
+    }
   }
   return runs;
 }

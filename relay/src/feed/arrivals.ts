@@ -5,13 +5,13 @@ import type { TrackedTrain } from './trackedTrain';
 const MAX_ARRIVALS_PER_PLATFORM = 3;
 
 function buildArrival(prediction: Prediction, isHeld: boolean): Arrival {
-  const { direction, stationIndex, trainId, etaSeconds, observedMs } = prediction;
+  const { direction, stationIndex, trainId, etaSeconds, observedAt } = prediction;
   return {
     stationId: direction.stationIds[stationIndex]!,
     directionId: direction.id,
     trainId,
     etaSeconds,
-    fetchedAt: new Date(observedMs).toISOString(),
+    fetchedAt: observedAt,
     destinationId: direction.terminusStationId,
     isHeld: isHeld || undefined,
   };
@@ -24,12 +24,13 @@ export function buildDirectionArrivals(
   trains: Map<string, TrackedTrain>,
 ): Arrival[] {
   const boardablePlatforms = platforms.slice(0, -1);
-  const arrivals = boardablePlatforms.flatMap((predictions) =>
-    predictions
-      .filter(({ isLeavingService }) => !isLeavingService)
-      .slice(0, MAX_ARRIVALS_PER_PLATFORM)
-      .map((prediction) => buildArrival(prediction, trains.get(prediction.trainId)!.hold.isHeld)),
-  );
+  const arrivals: Arrival[] = [];
+  for (const predictions of boardablePlatforms) {
+    const boardablePredictions = predictions.filter(({ isLeavingService }) => !isLeavingService);
+    for (const prediction of boardablePredictions.slice(0, MAX_ARRIVALS_PER_PLATFORM)) {
+      arrivals.push(buildArrival(prediction, trains.get(prediction.trainId)!.hold.isHeld));
+    }
+  }
   for (const { stops, destinationId } of projectTrainRuns(direction, arrivals)) {
     for (const { arrival } of stops) arrival.destinationId = destinationId;
   }

@@ -16,10 +16,14 @@ export interface TrainObservation {
 
 function groupByTrainId(table: PlatformTable): Map<string, Prediction[]> {
   const predictionsByTrainId = new Map<string, Prediction[]>();
-  for (const prediction of [...table.values()].flat(2)) {
+  function addPrediction(prediction: Prediction): void {
     const predictions = predictionsByTrainId.get(prediction.trainId);
     if (predictions) predictions.push(prediction);
     else predictionsByTrainId.set(prediction.trainId, [prediction]);
+  }
+
+  for (const platforms of table.values()) {
+    for (const platformPredictions of platforms) platformPredictions.forEach(addPrediction);
   }
   return predictionsByTrainId;
 }

@@ -36,12 +36,15 @@ export function createTrainTracker() {
     updateTrains(table);
     rideTimeWindow.removeExpiredSamples(nowMs);
 
+    const arrivals: Arrival[] = [];
     const arrivalsByDirection = new Map<Direction, Arrival[]>();
     for (const [direction, platforms] of table) {
-      arrivalsByDirection.set(direction, buildDirectionArrivals(direction, platforms, trains));
+      const directionArrivals = buildDirectionArrivals(direction, platforms, trains);
+      arrivalsByDirection.set(direction, directionArrivals);
+      arrivals.push(...directionArrivals);
     }
     return {
-      arrivals: [...arrivalsByDirection.values()].flat(),
+      arrivals,
       positions: Array.from(trains.values(), (train) =>
         deriveTrainPosition(train, table, arrivalsByDirection.get(train.nextStop.direction)!),
       ),

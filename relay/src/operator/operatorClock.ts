@@ -6,6 +6,13 @@ const SKEW_TOLERANCE_MS = 3000;
 const DAYLIGHT_SAVING_SEARCH_MS = 2 * 60 * 60 * 1000;
 const HORA_PATTERN = /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/;
 
+/** The instant that a row's ETAs count from, on the relay's clock. */
+export interface RowTime {
+  observedMs: number;
+  /** `observedMs` in ISO 8601. */
+  observedAt: string;
+}
+
 /** Returns a function that estimates how far the operator's clock is ahead of the relay's. */
 export function createClockSkewEstimator() {
   let skewMs = 0;
@@ -25,21 +32,28 @@ export function createClockSkewEstimator() {
 }
 
 /**
- * Returns a parser of `hora` (yyyyMMddHHmmss, Lisbon time, no offset) to epoch ms, or to NaN when
- * invalid. In the repeated autumn hour it takes the reading nearest to `operatorNowMs`.
+ * Returns a parser of one reply's `hora` values (yyyyMMddHHmmss, Lisbon time, no offset). In the
+ * repeated autumn hour it takes the reading nearest to `nowMs`.
  */
-export function createHoraParser(operatorNowMs: number) {
+export function createHoraParser(nowMs: number, clockSkewMs: number) {
   const zone = IANAZone.create(NETWORK_TIME_ZONE);
-  const earlierOffsetMs = zone.offset(operatorNowMs - DAYLIGHT_SAVING_SEARCH_MS) * 60_000;
-  const laterOffsetMs = zone.offset(operatorNowMs + DAYLIGHT_SAVING_SEARCH_MS) * 60_000;
+  const earlierOffsetMs = zone.offset(nowMs + clockSkewMs - DAYLIGHT_SAVING_SEARCH_MS) * 60_000;
+  const laterOffsetMs = zone.offset(nowMs + clockSkewMs + DAYLIGHT_SAVING_SEARCH_MS) * 60_000;
+  // A reply's 111 rows share about ten values.
+  const rowTimeByHora = new Map<string, RowTime | undefined>();
 
-  return function parseHora(hora: string): number {
-    if (!HORA_PATTERN.test(hora)) return NaN;
-    const localMs = Date.parse(hora.replace(HORA_PATTERN, '$1-$2-$3T$4:$5:$6Z'));
+  function convertHora(hora: string): RowTime | undefined {
+    const localMs = Date.parse(hora.replace(HORA_PATTERN, '$1-$2-$3T$4:$5:$6Z')) - clockSkewMs;
+    if (!HORA_PATTERN.test(hora) || Number.isNaN(localMs)) return undefined;
+
     const firstMs = localMs - earlierOffsetMs;
     const secondMs = localMs - laterOffsetMs;
-    return Math.abs(firstMs - operatorNowMs) <= Math.abs(secondMs - operatorNowMs)
-      ? firstMs
-      : secondMs;
+    const observedMs = Math.abs(firstMs - nowMs) <= Math.abs(secondMs - nowMs) ? firstMs : secondMs;
+    return { observedMs, observedAt: new Date(observedMs).toISOString() };
+  }
+
+  return function parseHora(hora: string): RowTime | undefined {
+    if (!rowTimeByHora.has(hora)) rowTimeByHora.set(hora, convertHora(hora));
+    return rowTimeByHora.get(hora);
   };
 }

@@ -1,6 +1,6 @@
 import { MAX_OBSERVATION_AGE_MS, type Network } from '@bora/core';
 import { createEnvelopeError, isServiceClosed, parseEnvelope } from './envelope';
-import { createHoraParser } from './operatorClock';
+import { createHoraParser, type RowTime } from './operatorClock';
 import type { OperatorCodes } from './operatorCodes';
 import { OperatorError } from './operatorError';
 import {
@@ -12,9 +12,7 @@ import {
 } from './platformRow';
 
 /** One train at one platform. Times are on the relay's clock. */
-export interface Prediction extends ListedTrain, Platform {
-  /** The instant that `etaSeconds` counts from. */
-  observedMs: number;
+export interface Prediction extends ListedTrain, Platform, RowTime {
   arrivalMs: number;
 }
 
@@ -41,14 +39,15 @@ type RowResult =
 
 function parseRow(
   rawRow: unknown,
-  { network, codes, nowMs, clockSkewMs }: WaitingTimesContext,
-  parseHora: (hora: string) => number,
+  { network, codes, nowMs }: WaitingTimesContext,
+  parseHora: (hora: string) => RowTime | undefined,
 ): RowResult {
   const { data: row, error } = platformRowSchema.safeParse(rawRow);
   if (error) return { kind: 'skipped', reason: `invalid ${error.issues[0]?.path.join() || 'row'}` };
 
-  const observedMs = parseHora(String(row.hora)) - clockSkewMs;
-  if (Number.isNaN(observedMs)) return { kind: 'skipped', reason: 'invalid hora' };
+  const rowTime = parseHora(String(row.hora));
+  if (!rowTime) return { kind: 'skipped', reason: 'invalid hora' };
+  const { observedMs, observedAt } = rowTime;
   if (Math.abs(nowMs - observedMs) > MAX_OBSERVATION_AGE_MS) return { kind: 'stale' };
 
   const trains = listRowTrains(row);
@@ -70,6 +69,7 @@ function parseRow(
       direction,
       stationIndex,
       observedMs,
+      observedAt,
       arrivalMs,
     };
   });
@@ -77,7 +77,7 @@ function parseRow(
 }
 
 function parseRows(rawRows: unknown[], context: WaitingTimesContext): WaitingTimes {
-  const parseHora = createHoraParser(context.nowMs + context.clockSkewMs);
+  const parseHora = createHoraParser(context.nowMs, context.clockSkewMs);
   const predictions: Prediction[] = [];
   const skipReasons: string[] = [];
   let liveRowCount = 0;

@@ -5,13 +5,16 @@ import type { OperatorCodes } from './operatorCodes';
 const MAX_ETA_SECONDS = 12 * 60 * 60;
 
 /** The operator sent numbers as strings until June 2026. */
-const integerSchema = z.union([z.int(), z.string().regex(/^\d+$/).transform(Number)]);
-const etaSchema = z
-  .union([
-    integerSchema.pipe(z.number().min(0).max(MAX_ETA_SECONDS)),
-    z.enum(['--', '']).transform(() => null),
-  ])
-  .nullish();
+function convertDigits(value: unknown): unknown {
+  return typeof value === 'string' && /^\d+$/.test(value) ? Number(value) : value;
+}
+
+const integerSchema = z.preprocess(convertDigits, z.int());
+/** Null when the row has no train in that position. */
+const etaSchema = z.preprocess(
+  (value) => (value === '--' || value === '' ? null : convertDigits(value)),
+  z.number().min(0).max(MAX_ETA_SECONDS).nullable(),
+);
 const trainIdSchema = z.string().max(16).nullish();
 
 export const platformRowSchema = z.object({
@@ -19,11 +22,11 @@ export const platformRowSchema = z.object({
   hora: z.union([z.string().length(14), z.int()]),
   destino: integerSchema,
   comboio: trainIdSchema,
-  tempoChegada1: etaSchema.nonoptional(),
+  tempoChegada1: etaSchema,
   comboio2: trainIdSchema,
-  tempoChegada2: etaSchema,
+  tempoChegada2: etaSchema.optional(),
   comboio3: trainIdSchema,
-  tempoChegada3: etaSchema,
+  tempoChegada3: etaSchema.optional(),
   sairServico: integerSchema.catch(0),
 });
 export type PlatformRow = z.infer<typeof platformRowSchema>;
