@@ -6,6 +6,7 @@ import {
 } from '@bora/core';
 import type { SourceNode, SourcePath } from '../streetSource';
 import { findComponents } from './components';
+import { buildEdges, reverseEdge, type Edge } from './edges';
 import { encodeDeltas, encodePoints } from './encodeColumns';
 
 /** A smaller component, such as the paths of a gated estate, would trap the walks that snap to it. */
@@ -16,18 +17,11 @@ const MIN_COMPONENT_FRACTION_OF_LARGEST = 0.25;
 const MORTON_CELL_METERS = 8;
 const MORTON_BITS_PER_AXIS = 24;
 
-interface Edge {
-  source: SourceNode;
-  target: SourceNode;
-  shapeNodes: SourceNode[];
-  isSteps: boolean;
-}
-
 export function compileGraph(
   paths: SourcePath[],
   { projectPoint }: PlanarProjection,
 ): EncodedStreetDataset['graph'] {
-  const allEdges = splitAtJunctions(paths);
+  const allEdges = buildEdges(paths);
   const components = findLargeComponents(allEdges).map((nodes) =>
     sortSpatially(nodes, projectPoint),
   );
@@ -48,30 +42,6 @@ export function compileGraph(
     shapePointCounts: edges.map(({ shapeNodes }) => shapeNodes.length),
     shapePoints: encodePoints(edges.flatMap(({ shapeNodes }) => shapeNodes).map(projectPoint)),
   };
-}
-
-function splitAtJunctions(paths: SourcePath[]): Edge[] {
-  const useCountByNodeId = new Map<number, number>();
-  for (const { id } of paths.flatMap(({ nodes }) => nodes)) {
-    useCountByNodeId.set(id, (useCountByNodeId.get(id) ?? 0) + 1);
-  }
-
-  const edges: Edge[] = [];
-  for (const { nodes, isSteps } of paths) {
-    let sourceIndex = 0;
-    for (let index = 1; index < nodes.length; index++) {
-      const target = nodes[index]!;
-      if (index < nodes.length - 1 && useCountByNodeId.get(target.id) === 1) continue;
-      const shapeNodes = nodes.slice(sourceIndex + 1, index);
-      edges.push({ source: nodes[sourceIndex]!, target, shapeNodes, isSteps });
-      sourceIndex = index;
-    }
-  }
-  return edges;
-}
-
-function reverseEdge({ source, target, shapeNodes, isSteps }: Edge): Edge {
-  return { source: target, target: source, shapeNodes: [...shapeNodes].reverse(), isSteps };
 }
 
 function findLargeComponents(edges: Edge[]): SourceNode[][] {

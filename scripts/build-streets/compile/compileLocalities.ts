@@ -17,7 +17,7 @@ export function compileLocalities(
 
   const postalTowns = [...groupBy(addresses, ({ city }) => city)].flatMap(
     ([name, townAddresses]) => {
-      if (!name) return [];
+      if (!name || mappedLocalities.some((locality) => locality.name === name)) return [];
       const centre = findCentralPoint(townAddresses.map(projectPoint));
       return { name, kind: 'city' as const, ...roundPoint(centre) };
     },

@@ -2,10 +2,14 @@ import { tokenizeName, type EncodedStreetDataset } from '@bora/core';
 import { encodeDeltas, encodePoints } from './encodeColumns';
 import type { Feature } from './feature';
 
+const METERS_PER_IMPORTANCE_UNIT = 30_000;
+
 export function encodeFeatures(
   unsortedFeatures: Feature[],
 ): Pick<EncodedStreetDataset, 'features' | 'addresses' | 'nameIndex'> {
-  const features = [...unsortedFeatures].sort(compareFeatures);
+  const features = [...unsortedFeatures].sort(
+    (left, right) => calculateRank(right) - calculateRank(left),
+  );
   const houses = features.flatMap((feature) => feature.houses);
   return {
     features: {
@@ -23,12 +27,9 @@ export function encodeFeatures(
   };
 }
 
-/** Most important first, then nearest to the centre of the city, which is the origin. */
-function compareFeatures(left: Feature, right: Feature): number {
-  return (
-    right.importance - left.importance ||
-    Math.hypot(left.point.x, left.point.y) - Math.hypot(right.point.x, right.point.y)
-  );
+/** The origin is the centre of the city, where a namesake is more likely to be the intended one. */
+function calculateRank({ importance, point }: Feature): number {
+  return importance - Math.hypot(point.x, point.y) / METERS_PER_IMPORTANCE_UNIT;
 }
 
 function encodeNameIndex(features: Feature[]): EncodedStreetDataset['nameIndex'] {

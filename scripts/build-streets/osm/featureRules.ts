@@ -31,6 +31,7 @@ const NEIGHBOURHOOD_PLACE_VALUES = new Set([
 
 /** The first rule with a matching `key` or `key=value` applies. With none, a name is not a place. */
 const PLACE_RULES = [
+  { importance: 0, selectors: ['attraction=animal'] },
   {
     importance: 0.8,
     selectors: [

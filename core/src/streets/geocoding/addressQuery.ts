@@ -1,12 +1,13 @@
 import { readHouseNumber, type HouseNumber } from './houseNumber';
 import { stripOrdinalMark, tokenizeAddress } from './tokenizer';
-import { STOP_WORDS, UNIT_WORDS } from './vocabulary';
+import { isGenericName, STOP_WORDS, UNIT_WORDS } from './vocabulary';
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 200;
 const MAX_NAME_TOKEN_COUNT = 14;
 const MAX_NUMBER_TOKEN_COUNT = 4;
 const POSTCODE_PATTERN = /\b(\d{4}) ?[-‐‑–] ?(\d{1,3})\b/g;
+const BUILDING_NAME_PATTERN = /, ?(?:ed\.|edif)[^,]*/gi;
 /** Words after an address that hold for every result, or announce a number not yet typed. */
 const FILLER_WORDS = ['lisboa', 'lisbon', 'portugal', 'numero'];
 const IGNORED_SUFFIX_WORDS = [...UNIT_WORDS, ...STOP_WORDS, ...FILLER_WORDS];
@@ -39,7 +40,9 @@ export function parseAddressQuery(text: string): AddressQuery {
   }
 
   // A postcode becomes one token that cannot be read as a house number.
-  const tokens = tokenizeAddress(query.replace(POSTCODE_PATTERN, '$1$2'));
+  const tokens = tokenizeAddress(
+    query.replace(BUILDING_NAME_PATTERN, '').replace(POSTCODE_PATTERN, '$1$2'),
+  );
   const abbreviations = query.match(/[\p{L}\p{M}]+\./gu) ?? [];
   return {
     interpretations: [...listNameFirstReadings(tokens), ...listNumberFirstReadings(tokens)],
@@ -48,8 +51,13 @@ export function parseAddressQuery(text: string): AddressQuery {
 }
 
 function listNameFirstReadings(tokens: string[]): QueryInterpretation[] {
-  return listSplits(tokens).map(({ nameTokens, restTokens }) => {
+  return listSplits(tokens).flatMap(({ nameTokens, restTokens }) => {
     const houseNumber = readHouseNumber(restTokens, 0);
+    // "Avenida da Pz" is a misspelt street, not the station Avenida and a suffix.
+    const hasSuffix = restTokens.some((token) => !FILLER_WORDS.includes(token));
+    if (!houseNumber && hasSuffix && nameTokens.length === 1 && isGenericName(nameTokens))
+      return [];
+
     const suffix = parseSuffix(houseNumber ? restTokens.slice(1) : restTokens);
     return { nameTokens, houseNumber, isUnfinished: restTokens.length === 0, ...suffix };
   });
@@ -57,7 +65,7 @@ function listNameFirstReadings(tokens: string[]): QueryInterpretation[] {
 
 /** The number spans several tokens in "100 A Rua Augusta" and "100-102 Rua Augusta". */
 function listNumberFirstReadings(tokens: string[]): QueryInterpretation[] {
-  const firstWordIndex = tokens.findIndex((token) => !/^(\d.*|.)$/.test(token));
+  const firstWordIndex = tokens.findIndex(isSignificantWord);
   const numberTokenCounts = Array.from(
     { length: Math.min(firstWordIndex, MAX_NUMBER_TOKEN_COUNT) },
     (_, index) => index + 1,
@@ -83,11 +91,12 @@ function parseSuffix(tokens: string[]) {
   const localityTokens = tokens.filter((token, index) => {
     const isBeingTyped = index === tokens.length - 1;
     if (isBeingTyped && IGNORED_SUFFIX_WORDS.some((word) => word.startsWith(token))) return false;
-    return isLocalityToken(token);
+    return isSignificantWord(token);
   });
   return { suffixTokenCount: tokens.length, localityTokens };
 }
 
-export function isLocalityToken(token: string): boolean {
+/** False for the parts of a house number, a floor or a postcode. */
+export function isSignificantWord(token: string): boolean {
   return token.length > 2 && !/\d/.test(token) && !IGNORED_SUFFIX_WORDS.includes(token);
 }

@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 import { groupBy } from '../../collections/groupBy';
 import type { Locality } from '../dataset/datasetFormat';
 import { calculatePlanarDistance, type PlanarPoint } from '../projection';
-import { isLocalityToken } from './addressQuery';
+import { isSignificantWord } from './addressQuery';
 import { tokenizeName } from './tokenizer';
 
 /** Localities are mapped as points, so a radius stands in for their boundaries. */
@@ -22,7 +22,7 @@ export interface LocalityIndex {
 
 export function createLocalityIndex(localities: Locality[]): LocalityIndex {
   const localitiesByKey = groupBy(localities, ({ name }) =>
-    tokenizeName(name).filter(isLocalityToken).join(' '),
+    tokenizeName(name).filter(isSignificantWord).join(' '),
   );
   const keys = [...localitiesByKey.keys()];
   const neighbourhoods = localities.filter(({ kind }) => kind === 'neighbourhood');

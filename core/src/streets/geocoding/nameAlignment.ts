@@ -1,6 +1,6 @@
 import type { NameIndex } from './nameIndex';
 import { matchTerm, type TermMatchKind, type TokenMatcher } from './tokenMatcher';
-import { STOP_WORDS, STREET_TYPE_WORDS, TITLE_WORDS } from './vocabulary';
+import { classifyWord, type WordClass } from './vocabulary';
 
 /** How the tokens of a query pair up with the terms of one name. */
 export interface NameAlignment {
@@ -10,23 +10,11 @@ export interface NameAlignment {
   isReordered: boolean;
   matchedKeywordCount: number;
   /** Terms of the name that the query omits. */
-  omitted: WordCounts;
-  /** Tokens of the query that the name lacks. */
-  extra: WordCounts;
+  omitted: Record<WordClass, number>;
+  extraStopWordCount: number;
 }
 
-type WordClass = 'stopWord' | 'streetType' | 'title' | 'keyword';
-type WordCounts = Record<WordClass, number>;
-
-/** The last word always identifies a name, as in "Rua A" or "Rua do Capitão". */
-export function classifyWord(word: string, isLast: boolean): WordClass {
-  if (isLast) return 'keyword';
-  if (STOP_WORDS.has(word)) return 'stopWord';
-  if (STREET_TYPE_WORDS.has(word)) return 'streetType';
-  return TITLE_WORDS.has(word) ? 'title' : 'keyword';
-}
-
-/** Null when the name lacks a keyword of the query, or needs more than one correction. */
+/** Null when the name lacks a word of the query, or needs more than one correction. */
 export function alignName(
   { terms, entryOffsets, entryTerms }: NameIndex,
   entry: number,
@@ -42,8 +30,8 @@ export function alignName(
     const match = findBestTerm(matcher, entryTerms, start, end, matchedIndexes);
     const wordClass = classifyWord(matcher.token, tokenIndex === matchers.length - 1);
     if (!match || (match.kind === 'typo' && wordClass === 'stopWord')) {
-      if (wordClass === 'keyword') return null;
-      alignment.extra[wordClass]++;
+      if (wordClass !== 'stopWord') return null;
+      alignment.extraStopWordCount++;
       continue;
     }
     if (match.kind === 'typo') {
@@ -90,6 +78,6 @@ function createEmptyAlignment(): NameAlignment {
     isReordered: false,
     matchedKeywordCount: 0,
     omitted: { stopWord: 0, streetType: 0, title: 0, keyword: 0 },
-    extra: { stopWord: 0, streetType: 0, title: 0, keyword: 0 },
+    extraStopWordCount: 0,
   };
 }

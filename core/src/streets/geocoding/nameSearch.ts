@@ -1,12 +1,12 @@
-import { alignName, classifyWord, type NameAlignment } from './nameAlignment';
+import { alignName, type NameAlignment } from './nameAlignment';
 import type { NameIndex } from './nameIndex';
 import { calculateNamePenalty, isPlausibleMatch, PENALTIES } from './ranking';
-import { listSpacingVariants } from './spelling';
-import { buildTokenMatcher, type TokenMatcher } from './tokenMatcher';
-import { STOP_WORDS } from './vocabulary';
+import { listQualifierVariants, listSpacingVariants } from './spelling';
+import { buildTokenMatcher, matchesEntry, type TokenMatcher } from './tokenMatcher';
+import { classifyWord, isGenericName, STOP_WORDS } from './vocabulary';
 
 /** Bounds the work for a query such as "rua". Entries are visited most important first. */
-const MAX_MATCHES_PER_POSTING_LIST = 150;
+const MAX_MATCHES_PER_POSTING_LIST = 100;
 
 export interface NameMatch {
   feature: number;
@@ -36,19 +36,24 @@ export function createNameSearch(nameIndex: NameIndex, abbreviatedTokens: Set<st
     return findMatches(nameIndex, matchers, isUnfinished);
   }
 
-  return (tokens, isUnfinished) => {
-    const spacingMatches = listSpacingVariants(nameIndex, tokens)
+  /** A variant is already a correction, so it must match a whole name with no typo. */
+  function searchVariants(variants: string[][], variantPenalty: number): NameMatch[] {
+    return variants
       .flatMap((variant) => searchTokens(variant, false))
-      .filter(({ alignment }) => isFullName(alignment))
-      .map((match) => ({ ...match, penalty: match.penalty + PENALTIES.spacing }));
-    return [...searchTokens(tokens, isUnfinished), ...spacingMatches];
-  };
+      .filter(({ alignment }) => isVerbatimMatch(alignment))
+      .map((match) => ({ ...match, penalty: match.penalty + variantPenalty }));
+  }
+
+  return (tokens, isUnfinished) => [
+    ...searchTokens(tokens, isUnfinished),
+    ...searchVariants(listSpacingVariants(nameIndex, tokens), PENALTIES.spacing),
+    ...searchVariants(listQualifierVariants(tokens), PENALTIES.extraQualifier),
+  ];
 }
 
-function isFullName({ typoToken, omitted, extra }: NameAlignment): boolean {
-  return (
-    typoToken === null && omitted.keyword + extra.stopWord + extra.streetType + extra.title === 0
-  );
+function isVerbatimMatch(alignment: NameAlignment): boolean {
+  const { typoToken, isReordered, omitted, extraStopWordCount } = alignment;
+  return typoToken === null && !isReordered && omitted.keyword === 0 && extraStopWordCount === 0;
 }
 
 function findMatches(
@@ -56,25 +61,37 @@ function findMatches(
   matchers: TokenMatcher[],
   isUnfinished: boolean,
 ): NameMatch[] {
-  const tokenCount = matchers.filter(({ token }) => !STOP_WORDS.has(token)).length;
+  const { entryOffsets, entryFeatures } = nameIndex;
+  const tokens = matchers.map(({ token }) => token);
+  const wordCount = tokens.filter((token) => !STOP_WORDS.has(token)).length;
+  const context = { wordCount, isUnfinished };
+  const mustBeFullName = !isUnfinished && isGenericName(tokens);
+  const [rarestMatcher, ...otherMatchers] = listRequiredMatchers(matchers);
+
+  function isCandidate(entry: number): boolean {
+    const termCount = entryOffsets[entry + 1]! - entryOffsets[entry]!;
+    if (mustBeFullName && termCount !== matchers.length) return false;
+    return otherMatchers.every((matcher) => matchesEntry(nameIndex, matcher, entry));
+  }
+
   const matches: NameMatch[] = [];
-  for (const postings of findRarestKeyword(matchers).postingLists) {
+  for (const postings of rarestMatcher!.postingLists) {
     const entries = postings.slice().sort();
     const maxMatchCount = matches.length + MAX_MATCHES_PER_POSTING_LIST;
     for (let index = 0; index < entries.length && matches.length < maxMatchCount; index++) {
       const entry = entries[index]!;
-      const alignment = alignName(nameIndex, entry, matchers);
-      if (!alignment || !isPlausibleMatch(alignment, { tokenCount, isUnfinished })) continue;
-      const feature = nameIndex.entryFeatures[entry]!;
+      const alignment = isCandidate(entry) && alignName(nameIndex, entry, matchers);
+      if (!alignment || !isPlausibleMatch(alignment, context)) continue;
+      const feature = entryFeatures[entry]!;
       matches.push({ feature, alignment, penalty: calculateNamePenalty(alignment) });
     }
   }
   return matches;
 }
 
-/** Every match contains every keyword, so the rarest one gives the shortest candidate list. */
-function findRarestKeyword(matchers: TokenMatcher[]): TokenMatcher {
+/** Rarest first: every match contains all of them, so the first gives the fewest candidates. */
+function listRequiredMatchers(matchers: TokenMatcher[]): TokenMatcher[] {
   return matchers
-    .filter(({ token }, index) => classifyWord(token, index === matchers.length - 1) === 'keyword')
-    .reduce((rarest, matcher) => (matcher.postingCount < rarest.postingCount ? matcher : rarest));
+    .filter(({ token }, index) => classifyWord(token, index === matchers.length - 1) !== 'stopWord')
+    .sort((left, right) => left.postingCount - right.postingCount);
 }

@@ -11,9 +11,12 @@ export const PENALTIES = {
   reordered: 12,
   spacing: 14,
   typo: 22,
+  /** For a street type or title that the query has and the name lacks. */
   extraQualifier: 24,
   /** For each token that is read as a floor, postcode or locality and not as part of the name. */
   suffixToken: 4,
+  /** For a reading that takes the last words as a locality. */
+  locality: 10,
   /** For the least important feature; the most important has none. */
   importance: 10,
   /** For a result at the edge of the locality that the query names; its centre has none. */
@@ -39,35 +42,25 @@ const MIN_PARTIAL_TYPO_LENGTH = 8;
 /** `isUnfinished` is true when the rider may still be typing the name. */
 export function isPlausibleMatch(
   alignment: NameAlignment,
-  { tokenCount, isUnfinished }: { tokenCount: number; isUnfinished: boolean },
+  { wordCount, isUnfinished }: { wordCount: number; isUnfinished: boolean },
 ): boolean {
-  const { extra, omitted, typoToken, matchedKeywordCount, isReordered } = alignment;
-  const isComplete = omitted.keyword === 0;
-
-  // "Rua Fontes Pereira de Melo" is the avenue, but "Travessa Augusta" is not "Rua Augusta".
-  const extraQualifierCount = extra.streetType + extra.title;
-  if (extraQualifierCount > 0) {
-    const matchedWordCount = tokenCount - extraQualifierCount;
-    const isVerbatim = typoToken === null && !isReordered && alignment.prefixCount === 0;
-    return extraQualifierCount === 1 && isComplete && isVerbatim && matchedWordCount >= 2;
-  }
+  const { omitted, typoToken, matchedKeywordCount, isReordered } = alignment;
   if (isReordered && typoToken !== null) return false;
   if (!isUnfinished && (omitted.keyword > matchedKeywordCount || matchedKeywordCount === 0)) {
     return false;
   }
   if (typoToken === null || matchedKeywordCount >= 2) return true;
-  if (isComplete) return tokenCount >= 2 || typoToken.length >= MIN_SOLE_TYPO_LENGTH;
+  if (omitted.keyword === 0) return wordCount >= 2 || typoToken.length >= MIN_SOLE_TYPO_LENGTH;
   return typoToken.length >= MIN_PARTIAL_TYPO_LENGTH;
 }
 
 export function calculateNamePenalty(alignment: NameAlignment): number {
-  const { extra, omitted, prefixCount, typoToken, isReordered } = alignment;
+  const { omitted, extraStopWordCount, prefixCount, typoToken, isReordered } = alignment;
   return (
-    (omitted.stopWord + extra.stopWord) * PENALTIES.stopWord +
+    (omitted.stopWord + extraStopWordCount) * PENALTIES.stopWord +
     omitted.streetType * PENALTIES.omittedStreetType +
     omitted.title * PENALTIES.omittedTitle +
     omitted.keyword * PENALTIES.omittedKeyword +
-    (extra.streetType + extra.title) * PENALTIES.extraQualifier +
     prefixCount * PENALTIES.prefix +
     (typoToken === null ? 0 : PENALTIES.typo) +
     (isReordered ? PENALTIES.reordered : 0)

@@ -1,4 +1,5 @@
 import type { NameIndex } from './nameIndex';
+import { classifyWord, STOP_WORDS } from './vocabulary';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
@@ -36,4 +37,17 @@ export function listSpacingVariants({ termIds }: NameIndex, tokens: string[]): s
     }
   });
   return variants;
+}
+
+/**
+ * `tokens` without one street type or title, as long as two words remain: "Rua Almirante Reis" is
+ * the avenue, but "Travessa Augusta" is not "Rua Augusta".
+ */
+export function listQualifierVariants(tokens: string[]): string[][] {
+  return tokens.flatMap((token, index) => {
+    const wordClass = classifyWord(token, index === tokens.length - 1);
+    if (wordClass !== 'streetType' && wordClass !== 'title') return [];
+    const variant = tokens.filter((_token, otherIndex) => otherIndex !== index);
+    return variant.filter((word) => !STOP_WORDS.has(word)).length >= 2 ? [variant] : [];
+  });
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections/groupBy';
 import type { AddressMatch, Geocoder } from '../../models';
 import type { StreetDataset } from '../dataset/parseStreetDataset';
 import { createPlanarProjection } from '../projection';
@@ -39,7 +40,7 @@ export function createStreetGeocoder(dataset: StreetDataset): Geocoder {
         namePenalty +
         (houseNumber ? PENALTY_BY_PRECISION[location.precision] : 0) +
         interpretation.suffixTokenCount * PENALTIES.suffixToken +
-        distance * PENALTIES.localityDistance +
+        (hasLocality ? PENALTIES.locality + distance * PENALTIES.localityDistance : 0) +
         (feature / gazetteer.names.length) * PENALTIES.importance;
       return { feature, location, penalty };
     });
@@ -54,7 +55,7 @@ export function createStreetGeocoder(dataset: StreetDataset): Geocoder {
     const { interpretations, abbreviatedTokens } = parseAddressQuery(query);
     const searchNames = createNameSearch(nameIndex, abbreviatedTokens);
     const candidates = interpretations.flatMap((reading) => findCandidates(reading, searchNames));
-    return disambiguateLabels(selectBestLocations(candidates).map(buildMatch));
+    return disambiguateLabels(removeDuplicates(selectBestLocations(candidates).map(buildMatch)));
   }
 
   return { findAddresses: (query) => Promise.resolve(findMatches(query)) };
@@ -70,6 +71,12 @@ function selectBestLocations(candidates: Candidate[]): FeatureLocation[] {
     if (locationByFeature.size === MAX_RESULT_COUNT) break;
   }
   return [...locationByFeature.values()];
+}
+
+/** Keeps the best of the matches that a rider could not tell apart. */
+function removeDuplicates(matches: AddressMatch[]): AddressMatch[] {
+  const groups = groupBy(matches, ({ label, neighbourhood }) => `${label}|${neighbourhood}`);
+  return [...groups.values()].map((group) => group[0]!);
 }
 
 /** Appends the neighbourhood to each label that several matches share. */

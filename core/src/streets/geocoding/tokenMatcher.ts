@@ -48,3 +48,11 @@ export function matchTerm(matcher: TokenMatcher, termId: number): TermMatchKind 
   if (kind === 'exact') return kind;
   return termId >= matcher.prefixRange.start && termId < matcher.prefixRange.end ? 'prefix' : kind;
 }
+
+export function matchesEntry(nameIndex: NameIndex, matcher: TokenMatcher, entry: number): boolean {
+  const { entryOffsets, entryTerms } = nameIndex;
+  for (let index = entryOffsets[entry]!; index < entryOffsets[entry + 1]!; index++) {
+    if (matchTerm(matcher, entryTerms[index]!)) return true;
+  }
+  return false;
+}

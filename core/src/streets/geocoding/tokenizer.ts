@@ -20,8 +20,9 @@ export function tokenizeAddress(text: string): string[] {
   return normalizeText(markedText)
     .replace(/[æœøßł]/g, (letter) => ASCII_BY_LETTER[letter]!)
     .replace(/([a-z]{3})(\d)/g, '$1 $2')
-    .replace(/\b(?:n|no|nr|nro|num|numero|lote|lt) ?(?=\d)/g, '')
+    .replace(/\b(?:(?:n|no|nr|nro|num|numero|lote|lt) ?){1,2}(?=\d)/g, '')
     .replace(/\b(?:r c|res do chao)\b/g, 'rc')
+    .replace(/\be ?u ?a\b/g, 'estados unidos america')
     .replace(COMPOUND_NUMBER_PATTERN, formatCompoundNumber)
     .split(' ')
     .filter(Boolean);

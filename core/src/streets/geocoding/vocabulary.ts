@@ -78,20 +78,36 @@ export const NUMBER_WORDS = splitWords(`um dois tres quatro cinco seis sete oito
   treze catorze quinze dezasseis dezassete dezoito dezanove vinte`);
 
 export const STOP_WORDS = new Set(splitWords('de da do das dos d e a o as os ao aos'));
-export const STREET_TYPE_WORDS = listWords(STREET_TYPES);
-export const TITLE_WORDS = listWords(TITLES);
+const STREET_TYPE_WORDS = listWords(STREET_TYPES);
+const TITLE_WORDS = listWords(TITLES);
 
 /** Words that describe a floor or a door. */
 export const UNIT_WORDS = new Set(
   splitWords(`andar piso rc cv cave subcave sobreloja loja lj esq esqo esquerdo esquerda dto dta dt
     drt drto dir direito direita frente frt fte ft tras traseiras apartamento apart apto apt ap
-    porta sala bloco bl fracao fraccao floor flat left right sal th tv mf st`),
+    porta sala bloco bl fracao fraccao primeiro segundo terceiro quarto quinto sexto setimo oitavo
+    floor flat left right`),
 );
 
 const ABBREVIATION_PAIRS = [
   ...[STREET_TYPES, TITLES, OTHER_WORDS].flatMap(listPairs),
   ...NUMBER_WORDS.map((word, index) => ({ word, abbreviation: String(index + 1) })),
 ];
+
+export type WordClass = 'stopWord' | 'streetType' | 'title' | 'keyword';
+
+/** The last word always identifies a name, as in "Rua A" or "Rua do Capitão". */
+export function classifyWord(word: string, isLast: boolean): WordClass {
+  if (isLast) return 'keyword';
+  if (STOP_WORDS.has(word)) return 'stopWord';
+  if (STREET_TYPE_WORDS.has(word)) return 'streetType';
+  return TITLE_WORDS.has(word) ? 'title' : 'keyword';
+}
+
+/** True for "Rua A" and "Alameda", which are whole names and also begin thousands of others. */
+export function isGenericName(tokens: string[]): boolean {
+  return tokens.every((token) => STOP_WORDS.has(token) || STREET_TYPE_WORDS.has(token));
+}
 
 /** The words that `token` abbreviates, most common first. */
 export function expandAbbreviation(token: string): string[] {

@@ -5,7 +5,7 @@ import { getEdgePoints, type StreetGraph } from './streetGraph';
 /** Edges are stored in spatial order, so indexing blocks of them keeps the R-tree quick to build. */
 const EDGES_PER_BLOCK = 8;
 /** Tried in order. A point farther than the last radius from every edge is off the graph. */
-const SEARCH_RADII_METERS = [20, 80, 300];
+const SEARCH_RADII_METERS = [5, 25, 100, 300];
 
 export interface EdgeSnap {
   queryPoint: PlanarPoint;

@@ -115,7 +115,9 @@ function growTree<T extends Connector>(
       if (previousCost === UNREACHED_COST) reachedNodes.push(neighbour);
       costs[neighbour] = cost;
       parentArcs[neighbour] = arc;
-      enqueueNode(neighbour, cost);
+      const isDeadEnd = nextArcs[firstArcs[neighbour]!] === NO_ARC;
+      if (!isDeadEnd || targetNodes.has(neighbour)) enqueueNode(neighbour, cost);
+      else settledFlags[neighbour] = 1;
     }
   }
   return bestTarget;
