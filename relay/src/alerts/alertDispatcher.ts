@@ -1,7 +1,11 @@
-import { createConditionsLookup, evaluateAlert, type AlertDecision } from '@bora/core';
 import { runTransaction } from '../database';
 import type { PushPlatform, PushSender } from '../push/pushGateways';
-import { claimDueAlerts, saveAlertChanges, type AlertChange } from './alertQueue';
+import {
+  claimDueAlerts,
+  saveAlertChanges,
+  type AlertChange,
+  type ClaimedAlert,
+} from './alertQueue';
 import type { AlertsContext } from './alertsContext';
 import { deliverPush } from './deliverPush';
 import { createRetrySchedule } from './retrySchedule';
@@ -13,21 +17,19 @@ const BATCH_ROW_COUNT = 100;
  * commits. It resolves to whether the batch was full, and several workers may call it at once.
  */
 export function createAlertDispatcher(
-  { pool, network, getSnapshot, getNowMs, logger }: AlertsContext,
+  { pool, evaluateNow, getNowMs, logger }: AlertsContext,
   platform: PushPlatform,
   gateway: PushSender,
 ): () => Promise<boolean> {
   const retrySchedule = createRetrySchedule();
 
-  async function applyDecision(
-    decision: AlertDecision,
-    pushToken: string,
-  ): Promise<AlertChange['next']> {
+  async function dispatchAlert(claimedAlert: ClaimedAlert): Promise<AlertChange['next']> {
+    const decision = evaluateNow(claimedAlert);
     const { alert } = decision;
     if (decision.action === 'wait') return alert;
     if (decision.action === 'miss') return { ...alert, state: 'missed' };
 
-    const result = await deliverPush(gateway, pushToken, decision.payload);
+    const result = await deliverPush(gateway, claimedAlert.pushToken, decision.payload);
     if (result.status === 'delivered') return { ...alert, state: 'fired' };
 
     logger.warn({ platform, ...result }, 'Push was not delivered');
@@ -50,15 +52,8 @@ export function createAlertDispatcher(
         excludedIds: retrySchedule.listDeferredIds(getNowMs()),
         maxRowCount: BATCH_ROW_COUNT,
       });
-      if (claimedAlerts.length === 0) return false;
-
-      const nowMs = getNowMs();
-      const getConditions = createConditionsLookup(network, getSnapshot(), nowMs);
       const changes = await Promise.all(
-        claimedAlerts.map(async (alert) => {
-          const decision = evaluateAlert(alert, getConditions(alert), nowMs);
-          return { previous: alert, next: await applyDecision(decision, alert.pushToken) };
-        }),
+        claimedAlerts.map(async (alert) => ({ previous: alert, next: await dispatchAlert(alert) })),
       );
       await saveAlertChanges(transaction, changes);
       return claimedAlerts.length === BATCH_ROW_COUNT;

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { ArrivalsSnapshot } from '@bora/core';
 import { summarizeError } from '../database';
 import { PUSH_PLATFORMS } from '../push/pushGateways';
 import { createAlertDispatcher } from './alertDispatcher';
@@ -33,14 +34,14 @@ function createDispatchWorkers(context: AlertsContext): Worker[] {
 
 /** Runs once per successful poll, so a replica whose polls fail cannot undo another's move. */
 function createRescheduleWorker(context: AlertsContext): Worker {
-  let appliedUpdatedAt: string | null = null;
+  let appliedArrivals: ArrivalsSnapshot | undefined;
   return {
     name: 'reschedule',
     intervalMs: SNAPSHOT_CHECK_INTERVAL_MS,
     async runOnce() {
-      const { updatedAt } = context.getSnapshot().arrivals;
-      if (updatedAt !== appliedUpdatedAt) await rescheduleAlerts(context);
-      appliedUpdatedAt = updatedAt;
+      const { arrivals } = context.getSnapshot();
+      if (arrivals !== appliedArrivals) await rescheduleAlerts(context);
+      appliedArrivals = arrivals;
       return false;
     },
   };

@@ -1,4 +1,4 @@
-import type { AlertFeed, Network } from '@bora/core';
+import type { ActiveAlert, AlertDecision, AlertFeed, Network } from '@bora/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import type { PushGateways } from '../push/pushGateways';
@@ -12,6 +12,7 @@ export interface AlertsOptions {
 }
 
 export interface AlertsContext extends AlertsOptions {
+  evaluateNow: (alert: ActiveAlert) => AlertDecision;
   /** Never pass it an alert id, installId or push token. */
   logger: Pick<FastifyBaseLogger, 'warn'>;
 }

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { alertRoutes } from '../routes/alertRoutes';
+import { createAlertEvaluator } from './alertEvaluator';
 import type { AlertsOptions } from './alertsContext';
 import { startAlertWorkers } from './alertWorkers';
 
@@ -10,7 +11,8 @@ export const alertsPlugin: FastifyPluginAsync<AlertsOptions> = async (app, optio
   await app.register(alertRoutes, options);
 
   app.addHook('onReady', (done) => {
-    stopWorkers = startAlertWorkers({ ...options, logger: app.log });
+    const evaluateNow = createAlertEvaluator(options);
+    stopWorkers = startAlertWorkers({ ...options, evaluateNow, logger: app.log });
     done();
   });
   app.addHook('onClose', async () => {

@@ -1,5 +1,6 @@
 import type { DeliveryResult, PushPayload } from '@bora/core';
 import { PUSH_TIMEOUT_MS, type PushSender } from '../push/pushGateways';
+import { waitWithTimeout } from '../waitWithTimeout';
 
 /** Resolves within `PUSH_TIMEOUT_MS` and never rejects, so one push cannot stop its batch. */
 export async function deliverPush(
@@ -7,16 +8,11 @@ export async function deliverPush(
   pushToken: string,
   payload: PushPayload,
 ): Promise<DeliveryResult> {
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<DeliveryResult>((resolve) => {
-    timer = setTimeout(() => resolve({ status: 'retryable', reason: 'timeout' }), PUSH_TIMEOUT_MS);
-  });
   try {
-    return await Promise.race([gateway.deliver(pushToken, payload), timeout]);
+    const result = await waitWithTimeout(gateway.deliver(pushToken, payload), PUSH_TIMEOUT_MS);
+    return result ?? { status: 'retryable', reason: 'timeout' };
   } catch (error) {
     // The reason is logged, and an unknown error's message may quote the token.
     return { status: 'retryable', reason: error instanceof Error ? error.name : 'exception' };
-  } finally {
-    clearTimeout(timer);
   }
 }
