@@ -73,6 +73,7 @@ export async function startApnsServer() {
   /** Replies for the next valid requests, in order. Once empty, the server replies 200. */
   const scriptedReplies: ScriptedReply[] = [];
   const sessions: Http2Session[] = [];
+  const hooks: { beforeReply?(collapseId: string): Promise<unknown> } = {};
 
   const server = createSecureServer(certificate, async (request, response) => {
     const { headers } = request;
@@ -82,6 +83,7 @@ export async function startApnsServer() {
       findAuthError(headers, publicKey) ??
       findRequestError(headers, body) ??
       scriptedReplies.shift();
+    await hooks.beforeReply?.(String(headers['apns-collapse-id']));
     if (reply === undefined) response.writeHead(200).end();
     else if (reply === 'goaway') request.stream.session?.goaway(constants.NGHTTP2_INTERNAL_ERROR);
     else if (reply !== 'hang')
@@ -98,6 +100,7 @@ export async function startApnsServer() {
     requests,
     scriptedReplies,
     sessions,
+    hooks,
     async close() {
       for (const session of sessions) session.destroy();
       await new Promise((resolve) => server.close(resolve));

@@ -78,13 +78,15 @@ export async function startFcmServer() {
   const validAccessTokens = new Set<string>();
   /** Replies for the next valid messages, in order. Once empty, the server replies 200. */
   const scriptedReplies: FcmReply[] = [];
+  const hooks: { beforeReply?(tag: string): Promise<unknown> } = {};
 
-  function handleMessage(authorization: string, body: unknown): FcmReply {
+  async function handleMessage(authorization: string, body: unknown): Promise<FcmReply> {
     const accessToken = authorization.match(/^Bearer (.+)$/)?.[1] ?? '';
     if (!validAccessTokens.has(accessToken)) return buildFcmError(401, 'UNAUTHENTICATED');
     const { data } = z.strictObject({ message: messageSchema }).safeParse(body);
     if (!data) return buildFcmError(400, 'INVALID_ARGUMENT');
     messages.push(data.message);
+    await hooks.beforeReply?.(data.message.android.notification.tag);
     const name = `projects/${PROJECT_ID}/messages/${messages.length}`;
     return scriptedReplies.shift() ?? { status: 200, body: { name } };
   }
@@ -105,12 +107,12 @@ export async function startFcmServer() {
       expires_in: ACCESS_TOKEN_LIFETIME_SECONDS,
     };
   });
-  app.post(`/v1/projects/${PROJECT_ID}/messages::send`, (request, reply) => {
+  app.post(`/v1/projects/${PROJECT_ID}/messages::send`, async (request, reply) => {
     const {
       status,
       body,
       headers = {},
-    } = handleMessage(request.headers.authorization ?? '', request.body);
+    } = await handleMessage(request.headers.authorization ?? '', request.body);
     return reply.code(status).headers(headers).send(body);
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -121,6 +123,7 @@ export async function startFcmServer() {
     messages,
     validAccessTokens,
     scriptedReplies,
+    hooks,
     async close() {
       await app.close();
       rmSync(directory, { recursive: true, force: true });
