@@ -1,1 +1,7 @@
-export function useAlertLifecycle(): void {}
+import { useAlertSync } from './useAlertSync';
+import { useNotificationNavigation } from './useNotificationNavigation';
+
+export function useAlertLifecycle(): void {
+  useAlertSync();
+  useNotificationNavigation();
+}

@@ -1,0 +1,88 @@
+import { formatClockTime, getDirection, getLine } from '@bora/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { network } from '@/constants/network';
+import { corners, spacing } from '@/constants/theme';
+import { useAlertCardState } from '@/hooks/alerts/useAlertCardState';
+import { useAlertNavigation } from '@/hooks/alerts/useAlertNavigation';
+import type { StoredAlert } from '@/services/alerts/storedAlert';
+import { cancelAlert } from '@/stores/alertsStore';
+import { useDeviceStore } from '@/stores/deviceStore';
+import { AlertCardSummary } from './AlertCardSummary';
+
+const PHASE_ICONS = { waiting: 'notifications', due: 'walk' } as const;
+
+export function ActiveAlertCard({ alert }: { alert: StoredAlert }) {
+  const { t } = useTranslation();
+  const state = useAlertCardState(alert);
+  const isOnline = useDeviceStore((device) => device.isOnline);
+  const { openAlert, openJourney, openNextTrain } = useAlertNavigation(alert);
+  if (!state) return null;
+
+  const { colour, textColour } = getLine(network, getDirection(network, alert.directionId).lineId);
+  const textStyle = { color: textColour };
+  const isDue = state.phase === 'due';
+  const time = formatClockTime(Date.parse(alert.leaveAt));
+
+  return (
+    <View style={[styles.card, { backgroundColor: colour }]}>
+      <View style={styles.header}>
+        <Icon
+          name={state.headline === 'lineClosed' ? 'remove-circle' : PHASE_ICONS[state.phase]}
+          size={16}
+          style={textStyle}
+        />
+        <AppText variant="labelStrong" style={[styles.headline, textStyle]}>
+          {t(`alerts.card.${state.headline}`)}
+        </AppText>
+        <Touchable
+          aria-label={t(isDue ? 'alerts.dismissAlertAt' : 'alerts.cancelAlertAt', { time })}
+          onPress={() => cancelAlert(alert.id)}
+          style={styles.cancelButton}
+        >
+          {isDue ? (
+            <Icon name="close" style={textStyle} />
+          ) : (
+            <AppText variant="labelStrong" style={textStyle}>
+              {t('common.cancel')}
+            </AppText>
+          )}
+        </Touchable>
+      </View>
+      <AlertCardSummary
+        alert={alert}
+        state={state}
+        color={textColour}
+        onPress={isDue || alert.routeId ? openJourney : openAlert}
+      />
+      {!isDue && !isOnline && (
+        <AppText variant="label" style={[styles.note, textStyle]}>
+          {t('alerts.card.offline')}
+        </AppText>
+      )}
+      {isDue && (
+        <Touchable
+          aria-label={t('alerts.nextTrain')}
+          onPress={openNextTrain}
+          style={[styles.nextTrainButton, { backgroundColor: textColour }]}
+        >
+          <AppText variant="bodyStrong" style={{ color: colour }}>
+            {t('alerts.nextTrain')}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...corners.panel, padding: spacing.lg, paddingTop: 0 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  headline: { flex: 1 },
+  cancelButton: { alignItems: 'flex-end' },
+  note: { marginTop: spacing.md },
+  nextTrainButton: { ...corners.pill, alignItems: 'center', marginTop: spacing.lg },
+});
