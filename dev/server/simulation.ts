@@ -86,6 +86,7 @@ export function createSimulation({ getNowMs, ...simulatorOptions }: SimulationOp
       isPushRejected: state.isPushRejected,
       isReplaying: state.replay !== null,
       stations: simulatorOptions.network.stations.map(({ id, name }) => ({ id, name })),
+      directions: simulatorOptions.network.directions,
       pushes: pushGateway.listAttempts(),
     }),
   };

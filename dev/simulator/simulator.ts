@@ -1,26 +1,13 @@
 import type { LineState } from '@bora/core';
-import { isTurningRound, type Train } from './fleet';
 import { buildLineStatusBody, formatDefaultNotice, type LineStatus } from './lineStatus';
 import { getPlatformPredictions, predictArrivals } from './predictions';
 import { createTraffic, type TrafficOptions, type TrainStop } from './traffic';
+import { describeTrain } from './trainSummary';
 import { buildWaitingTimeRows, listPlatforms } from './waitingTimes';
 import { SERVICE_CLOSED_TEXT, type OperatorReply, type WaitingTimeRow } from './wireFormat';
 
 export type SimulatorOptions = TrafficOptions;
 export type Simulator = ReturnType<typeof createSimulator>;
-
-function describeTrain(train: Train) {
-  const trip = isTurningRound(train) ? train.nextTrip : train.trip;
-  return {
-    trainId: train.id,
-    lineId: train.lineId,
-    directionId: trip.directionId,
-    nextStationId: trip.stationIds[isTurningRound(train) ? 0 : train.stopIndex + 1]!,
-    destinationId: trip.stationIds.at(-1)!,
-    isHeld: train.holdSeconds > 0,
-    delaySeconds: train.delaySeconds,
-  };
-}
 
 function getById<Item extends { id: string }>(items: Item[], parameter: string, id: string): Item {
   const item = items.find((candidate) => candidate.id === id);
@@ -72,7 +59,7 @@ export function createSimulator(options: SimulatorOptions) {
       isNight,
       emptyStationIds: [...emptyStationIds],
       lines: network.lines.map((line) => ({ ...line, state: getLineState(line.id) })),
-      trains: listRunningTrains().map(describeTrain),
+      trains: listRunningTrains().map((train) => describeTrain(train, traffic.getNowMs())),
     }),
 
     /** Moves every prediction of the train by `seconds` at once, past its turnarounds too. */

@@ -26,12 +26,6 @@
         <label class="row">Reject pushes <input id="push-rejection" type="checkbox" /></label>
       </section>
       <section>
-        <h2>Empty a station</h2>
-        <p>Its rows stay in the feed, with no times.</p>
-        <select id="station" aria-label="Station to empty"></select>
-        <ul id="empty-stations"></ul>
-      </section>
-      <section>
         <h2>Replay a recording</h2>
         <p>A saved reply of /tempoEspera/Estacao/todos, shifted to now and counted down.</p>
         <input id="recording" type="file" accept=".json" aria-label="Recorded reply" />
@@ -42,7 +36,18 @@
         <p id="no-pushes">None yet. Set an alert in the app.</p>
         <ul id="pushes"></ul>
       </section>
-      <div id="lines" class="grid"></div>
+      <section class="wide">
+        <h2>Lines</h2>
+        <ul id="lines" class="grid wide"></ul>
+      </section>
+      <section id="trains" class="wide">
+        <header>
+          <h2>Next trains</h2>
+          <select id="station" aria-label="Station"></select>
+          <span id="station-controls"></span>
+        </header>
+        <div id="directions" class="grid wide"></div>
+      </section>
     </main>
   </body>
 </html>

@@ -1,6 +1,6 @@
 import { getElement, renderState } from './render.js';
 
-const REFRESH_INTERVAL_MS = 2000;
+const REFRESH_INTERVAL_MS = 1000;
 const COMMAND_TYPE_BY_CHECKBOX_ID = {
   night: 'setNight',
   'feed-down': 'setFeedDown',
@@ -46,12 +46,7 @@ for (const [id, type] of Object.entries(COMMAND_TYPE_BY_CHECKBOX_ID)) {
 
 getElement('reset').addEventListener('click', () => sendCommand({ type: 'reset' }));
 getElement('stop-replay').addEventListener('click', () => sendCommand({ type: 'stopReplay' }));
-
-getElement('station').addEventListener('change', async ({ target }) => {
-  const stationId = target.value;
-  target.value = '';
-  await sendCommand({ type: 'setStationEmpty', stationId, isEmpty: true });
-});
+getElement('station').addEventListener('change', refreshState);
 
 getElement('recording').addEventListener('change', async ({ target }) => {
   const json = await target.files[0].text();

@@ -1,4 +1,5 @@
 const DELAY_SECONDS = 60;
+const VISIBLE_TRAIN_COUNT = 4;
 const VISIBLE_PUSH_COUNT = 3;
 const LINE_STATE_LABELS = { normal: 'Normal', disrupted: 'Disrupted', closed: 'Closed' };
 
@@ -24,11 +25,25 @@ function getStationName(state, stationId) {
   return state.stations.find((station) => station.id === stationId).name;
 }
 
-function createTrainRow(state, { trainId, destinationId, nextStationId, delaySeconds, isHeld }) {
-  const delayText = delaySeconds > 0 ? ` · delayed for ${delaySeconds} s more` : '';
+function createLineHeading(state, lineId, text) {
+  const { colour } = state.lines.find((line) => line.id === lineId);
+  return createElement('h3', { style: `border-color: ${colour}` }, text);
+}
+
+function createLineRow(state, line) {
+  const buttons = Object.entries(LINE_STATE_LABELS).map(([lineState, label]) => {
+    const command = { type: 'setLineState', lineId: line.id, state: lineState };
+    return createCommandButton(label, command, lineState === line.state);
+  });
+  const heading = createLineHeading(state, line.id, line.name);
+  return createElement('li', { className: 'row' }, heading, ...buttons);
+}
+
+function createTrainRow(state, { train, etaSeconds }) {
+  const { trainId, nextStationId, isHeld } = train;
   return createRow(
-    `${trainId} to ${getStationName(state, destinationId)}`,
-    `Next: ${getStationName(state, nextStationId)}${delayText}`,
+    `${trainId} in ${Math.floor(etaSeconds / 60)} min ${etaSeconds % 60} s`,
+    `Next stop: ${getStationName(state, nextStationId)}`,
     createCommandButton(`Delay ${DELAY_SECONDS} s`, {
       type: 'delayTrain',
       trainId,
@@ -39,24 +54,16 @@ function createTrainRow(state, { trainId, destinationId, nextStationId, delaySec
   );
 }
 
-function createLineSection(state, line) {
-  const heading = createElement('h2', { style: `border-color: ${line.colour}` }, line.name);
-  const stateButtons = Object.entries(LINE_STATE_LABELS).map(([lineState, label]) => {
-    const command = { type: 'setLineState', lineId: line.id, state: lineState };
-    return createCommandButton(label, command, lineState === line.state);
-  });
-  const trains = state.isReplaying ? [] : state.trains.filter((train) => train.lineId === line.id);
-  return createElement(
-    'section',
-    { ariaLabel: line.name },
-    createElement('header', {}, heading, ...stateButtons),
-    createElement('ul', {}, ...trains.map((train) => createTrainRow(state, train))),
-  );
-}
-
-function createEmptyStationRow(state, stationId) {
-  const command = { type: 'setStationEmpty', stationId, isEmpty: false };
-  return createRow(getStationName(state, stationId), '', createCommandButton('Restore', command));
+function createDirectionList(state, direction, stationId) {
+  const title = `To ${getStationName(state, direction.terminusStationId)}`;
+  const rows = state.trains
+    .flatMap((train) => train.upcomingStops.map((stop) => ({ ...stop, train })))
+    .filter((stop) => stop.stationId === stationId && stop.directionId === direction.id)
+    .sort((left, right) => left.etaSeconds - right.etaSeconds)
+    .slice(0, VISIBLE_TRAIN_COUNT)
+    .map((stop) => createTrainRow(state, stop));
+  const heading = createLineHeading(state, direction.lineId, title);
+  return createElement('div', {}, heading, createElement('ul', { ariaLabel: title }, ...rows));
 }
 
 function createPushRow(state, { payload, isRejected }) {
@@ -68,13 +75,23 @@ function renderStationOptions(stations) {
   const options = stations
     .toSorted((left, right) => left.name.localeCompare(right.name))
     .map((station) => new Option(station.name, station.id));
-  getElement('station').append(new Option('Choose a station', ''), ...options);
+  getElement('station').append(...options);
+}
+
+function renderStation(state, stationId) {
+  const isEmpty = state.emptyStationIds.includes(stationId);
+  const command = { type: 'setStationEmpty', stationId, isEmpty: !isEmpty };
+  const lists = state.directions
+    .filter((direction) => direction.stationIds.slice(0, -1).includes(stationId))
+    .map((direction) => createDirectionList(state, direction, stationId));
+  getElement('station-controls').replaceChildren(
+    createCommandButton('Empty station', command, isEmpty),
+  );
+  getElement('directions').replaceChildren(...lists);
 }
 
 export function renderState(state) {
-  const renderList = (id, items, createItem) =>
-    getElement(id).replaceChildren(...items.map((item) => createItem(state, item)));
-
+  const latestPushes = state.pushes.slice(-VISIBLE_PUSH_COUNT).reverse();
   getElement('summary').textContent = state.isReplaying
     ? 'Replaying a recording'
     : `${state.trains.length} trains running`;
@@ -82,10 +99,11 @@ export function renderState(state) {
   getElement('feed-down').checked = state.isFeedDown;
   getElement('push-rejection').checked = state.isPushRejected;
   getElement('recording').hidden = state.isReplaying;
+  getElement('trains').hidden = state.isReplaying;
   getElement('stop-replay').hidden = !state.isReplaying;
-  getElement('no-pushes').hidden = state.pushes.length > 0;
+  getElement('no-pushes').hidden = latestPushes.length > 0;
+  getElement('pushes').replaceChildren(...latestPushes.map((push) => createPushRow(state, push)));
+  getElement('lines').replaceChildren(...state.lines.map((line) => createLineRow(state, line)));
   if (getElement('station').length === 0) renderStationOptions(state.stations);
-  renderList('empty-stations', state.emptyStationIds, createEmptyStationRow);
-  renderList('pushes', state.pushes.slice(-VISIBLE_PUSH_COUNT).reverse(), createPushRow);
-  renderList('lines', state.lines, createLineSection);
+  renderStation(state, getElement('station').value);
 }

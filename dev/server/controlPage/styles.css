@@ -97,13 +97,20 @@ select {
   gap: 16px;
 }
 
-#lines {
+.wide {
   --column-width: 440px;
   grid-column: 1 / -1;
   align-items: start;
 }
 
-#lines h2 {
+#lines {
+  row-gap: 0;
+  margin-top: 8px;
+}
+
+h3 {
+  margin: 8px 0;
+  font-size: 15px;
   padding-left: 10px;
   border-left: 6px solid;
 }
