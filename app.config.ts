@@ -42,8 +42,6 @@ const privacyManifests = {
   })),
 };
 
-assertRelayUrlForRelease();
-
 const config: ExpoConfig = {
   name: 'Bora',
   slug: 'bora',
@@ -52,6 +50,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: ACCENT_COLOUR,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -73,15 +72,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/android-monochrome.png',
       backgroundColor: DARK_PAGE_COLOUR,
     },
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
   },
   plugins: [
+    './plugins/withAndroidAccentColour',
+    './plugins/withAndroidPrivacy',
+    './plugins/withNativeStrings',
     '@maplibre/maplibre-react-native',
-    ['expo-localization', { supportedLocales: ['en', 'pt'] }],
+    ['expo-localization', { supportedLocales: ['en', 'pt-PT'] }],
     [
       'expo-location',
       {
@@ -103,4 +100,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A function, because the Expo CLI loads this module before it sets NODE_ENV. */
+export default function getConfig(): ExpoConfig {
+  assertRelayUrlForRelease();
+  return config;
+}
