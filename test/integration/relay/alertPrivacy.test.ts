@@ -31,8 +31,9 @@ describe('an alert that has ended', () => {
   });
 
   it('is deleted 24 h after its leaveAt, and not before', async () => {
-    await relay.createAlert({ leaveAt: formatTestTime(410) });
+    const expiredAlert = await relay.createAlert({ leaveAt: formatTestTime(410) });
     const { id } = await relay.createAlert({ leaveAt: formatTestTime(420) });
+    await Promise.all([relay.cancelAlert(expiredAlert.id), relay.cancelAlert(id)]);
     cluster.setClock(415 + DAY_SECONDS);
     // A replica runs its first cleanup when it starts.
     await cluster.startReplica();
