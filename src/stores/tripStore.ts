@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Place } from '@/services/places/place';
-import type { TripTime } from '@/services/trip/tripQuery';
+import type { TripTime } from '@/services/trip/tripTime';
 
 /** `origin` follows the rider's current origin. */
 export type TripEndpoint = Place | 'origin' | null;

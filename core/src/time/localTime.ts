@@ -7,7 +7,7 @@ export const DAY_MS = 24 * HOUR_MS;
 const offsetMsByEpochHour = new Map<number, number>();
 
 /** Cached because zone look-ups are slow on Hermes. Lisbon's offset changes only on the hour. */
-function getUtcOffsetMs(epochMs: number): number {
+export function getUtcOffsetMs(epochMs: number): number {
   const epochHour = Math.floor(epochMs / HOUR_MS);
   let offsetMs = offsetMsByEpochHour.get(epochHour);
   if (offsetMs === undefined) {

@@ -6,8 +6,8 @@ export type TimedWalk = DirectWalk & { startMs: number };
 export interface TripPlan extends Pick<TripOutcome, 'routes' | 'obstacle'> {
   /** The whole trip on foot, when that beats every route. */
   fasterWalk: TimedWalk | null;
-  /** The end of the trip that has no station in walking range. */
-  outOfRangeField: 'from' | 'to' | null;
+  /** Why there is neither a route nor a walk. */
+  problem: 'samePlace' | 'startOutOfRange' | 'destinationOutOfRange' | 'noRoute' | null;
   /** Whether the feed and the rider's position are current enough for a countdown. */
   isLive: boolean;
 }
@@ -17,9 +17,9 @@ function scheduleWalk(walk: DirectWalk, { departAtMs, arriveByMs }: TripQuery): 
   return { ...walk, startMs: Math.max(departAtMs, arriveByMs - walk.seconds * 1000) };
 }
 
-function findOutOfRangeField(query: TripQuery): TripPlan['outOfRangeField'] {
-  if (query.accessWalks.length === 0) return 'from';
-  return query.egressWalks.length === 0 ? 'to' : null;
+function diagnoseProblem(query: TripQuery): TripPlan['problem'] {
+  if (query.accessWalks.length === 0) return 'startOutOfRange';
+  return query.egressWalks.length === 0 ? 'destinationOutOfRange' : 'noRoute';
 }
 
 export function buildTripPlan(
@@ -27,12 +27,11 @@ export function buildTripPlan(
   walk: DirectWalk | null,
   isLive: boolean,
 ): TripPlan {
+  if (walk?.seconds === 0) {
+    return { routes: [], obstacle: null, fasterWalk: null, problem: 'samePlace', isLive };
+  }
   const { routes, obstacle, isWalkingFaster } = getTripOutcome(query, walk?.seconds ?? null);
-  return {
-    routes,
-    obstacle,
-    fasterWalk: walk && isWalkingFaster ? scheduleWalk(walk, query) : null,
-    outOfRangeField: findOutOfRangeField(query),
-    isLive,
-  };
+  const fasterWalk = walk && isWalkingFaster ? scheduleWalk(walk, query) : null;
+  const problem = routes.length === 0 && !fasterWalk ? diagnoseProblem(query) : null;
+  return { routes, obstacle, fasterWalk, problem, isLive };
 }

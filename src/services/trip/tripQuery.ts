@@ -12,8 +12,7 @@ import {
   type WalkEstimate,
 } from '@bora/core';
 import { network } from '@/constants/network';
-
-export type TripTime = { mode: 'now' } | { mode: 'departAt' | 'arriveBy'; timeMs: number };
+import type { TripTime } from './tripTime';
 
 /** The latest snapshots, however old they are. */
 export interface TripFeed {

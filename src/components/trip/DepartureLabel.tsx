@@ -1,0 +1,61 @@
+import { formatCountdown, type RouteSummary } from '@bora/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import type { ColorName } from '@/constants/theme';
+import { useClockValue } from '@/hooks/useClockValue';
+import { getDepartureStatus, type DepartureStatus } from '@/services/trip/departureStatus';
+import { formatDuration, formatSpokenDuration } from '@/utils/labels';
+import { formatDepartureStatus } from './routeLabels';
+
+const STATUS_COLORS: Record<DepartureStatus['kind'], ColorName> = {
+  leaveIn: 'success',
+  leaveNow: 'warning',
+  leaveAt: 'text',
+  trainAt: 'text',
+  departed: 'secondaryText',
+};
+
+interface DepartureLabelProps {
+  summary: RouteSummary;
+  isLive: boolean;
+  /** The large label counts down in m:ss, the small one in minutes. */
+  size: 'small' | 'large';
+}
+
+/** Rounds down: "Leave in 2 min" must never promise more time than there is. */
+function floorToMinute(seconds: number): number {
+  return seconds - (seconds % 60);
+}
+
+export function DepartureLabel({ summary, isLive, size }: DepartureLabelProps) {
+  const { t } = useTranslation();
+  const formatSeconds = (seconds: number) =>
+    size === 'large' || seconds < 60
+      ? formatCountdown(seconds)
+      : formatDuration(t, floorToMinute(seconds));
+
+  const { kind, text, spokenText } = useClockValue((nowMs) => {
+    const status = getDepartureStatus(summary, isLive, nowMs);
+    return {
+      kind: status.kind,
+      text: formatDepartureStatus(t, status, formatSeconds),
+      spokenText: formatDepartureStatus(t, status, (seconds) =>
+        formatSpokenDuration(t, floorToMinute(seconds)),
+      ),
+    };
+  });
+
+  return (
+    <AppText
+      aria-label={spokenText}
+      variant={size === 'large' ? 'heading' : 'labelStrong'}
+      color={STATUS_COLORS[kind]}
+      style={styles.label}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ label: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,77 @@
+import { formatClockTime, getLeaveAdvice, summarizeRoute } from '@bora/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '@/components/common/PillButton';
+import { useRouteAlert } from '@/hooks/alerts/useRouteAlert';
+import { useClockValue } from '@/hooks/useClockValue';
+import type { ScreenProps } from '@/navigation/routes';
+import { findNextTrainRoute } from '@/services/trip/routeUpdates';
+import type { TripFeed } from '@/services/trip/tripQuery';
+import { storeRoute, updateStoredRoute, type StoredRoute } from '@/stores/routesStore';
+import { updateTrip } from '@/stores/tripStore';
+
+interface RouteActionProps {
+  storedRoute: StoredRoute;
+  feed: TripFeed;
+}
+
+/** Route detail's one button, which depends on whether the route can still be taken. */
+export function RouteAction({ storedRoute, feed }: RouteActionProps) {
+  const { id: routeId, route, from, to, isInterrupted } = storedRoute;
+  const { t } = useTranslation();
+  const navigation = useNavigation<ScreenProps<'RouteDetail'>['navigation']>();
+  const alert = useRouteAlert(routeId);
+  const { firstRide, leadTime } = summarizeRoute(route);
+  const isUnreachable = useClockValue(
+    (nowMs) => getLeaveAdvice(firstRide.startMs, leadTime, nowMs).kind === 'unreachable',
+  );
+
+  function planAgain() {
+    updateTrip({ from, to, time: { mode: 'now' } });
+    navigation.popTo('Tabs', { screen: 'Trip' });
+  }
+
+  function showNextTrain() {
+    const nextRoute = findNextTrainRoute(route, feed);
+    if (nextRoute) navigation.setParams({ routeId: storeRoute({ route: nextRoute, from, to }) });
+    else planAgain();
+  }
+
+  function openAlertSetup() {
+    updateStoredRoute(routeId, { isPinned: true });
+    navigation.navigate('AlertSetup', {
+      routeId,
+      stationId: firstRide.fromId,
+      directionId: firstRide.directionId,
+      departure: { trainId: firstRide.trainId, arrivalMs: firstRide.startMs },
+      // A route that starts on a platform has no walk, so the alert uses the rider's origin.
+      walkOrigin: leadTime.walkSeconds > 0 ? from : undefined,
+    });
+  }
+
+  if (isInterrupted) return <PillButton label={t('trip.detail.replan')} onPress={planAgain} />;
+  if (alert) {
+    const label = t('trip.detail.alertSet', { time: formatClockTime(Date.parse(alert.leaveAt)) });
+    return (
+      <PillButton
+        variant="secondary"
+        icon="checkmark-circle"
+        label={label}
+        onPress={openAlertSetup}
+      />
+    );
+  }
+  if (isUnreachable) {
+    return (
+      <PillButton
+        variant="secondary"
+        icon="play-forward"
+        label={t('trip.detail.nextTrain')}
+        onPress={showNextTrain}
+      />
+    );
+  }
+  return (
+    <PillButton icon="notifications" label={t('trip.detail.setAlert')} onPress={openAlertSetup} />
+  );
+}
