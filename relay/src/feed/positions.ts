@@ -26,12 +26,13 @@ function locateOnLastSegment(train: TrackedTrain): Location | undefined {
   return { direction, segmentIndex: stationIndex, etaSeconds, observedMs };
 }
 
-function locateAtDeparture({ nextStop, followingStop }: TrackedTrain): Location {
-  const { direction, stationIndex, observedMs } = nextStop;
-  const etaSeconds =
+function locateAtDeparture({ nextStop, followingStop, observedMs }: TrackedTrain): Location {
+  const { direction, stationIndex } = nextStop;
+  const endMs =
     followingStop && isNextPlatform(nextStop, followingStop)
-      ? (followingStop.arrivalMs - observedMs) / 1000
-      : nextStop.etaSeconds + direction.segmentSeconds[stationIndex]!;
+      ? followingStop.arrivalMs
+      : nextStop.arrivalMs + direction.segmentSeconds[stationIndex]! * 1000;
+  const etaSeconds = (endMs - observedMs) / 1000;
   return { direction, segmentIndex: stationIndex, etaSeconds, observedMs };
 }
 
