@@ -1,33 +1,24 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WalkOriginOptions } from '@/components/alerts/WalkOriginOptions';
-import { DetailHeader } from '@/components/common/DetailHeader';
-import { Page, PageScrollView } from '@/components/common/Page';
-import { SearchField } from '@/components/common/SearchField';
-import { PlaceSuggestions } from '@/components/places/PlaceSuggestions';
+import { PlaceSearchPage } from '@/components/places/PlaceSearchPage';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Place } from '@/services/places/place';
 
 /** Chooses where the walk of one alert starts. */
 export function AlertOriginScreen({ navigation, route: { params } }: ScreenProps<'AlertOrigin'>) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
 
   function selectWalkOrigin(walkOrigin: Place | undefined) {
     navigation.popTo('AlertSetup', { ...params, walkOrigin });
   }
 
   return (
-    <Page>
-      <DetailHeader title={t('alerts.setup.walkingFrom')} />
-      <PageScrollView>
-        <SearchField label={t('alerts.origin.search')} value={query} onChangeText={setQuery} />
-        {query.trim() === '' ? (
-          <WalkOriginOptions walkOrigin={params.walkOrigin} onSelect={selectWalkOrigin} />
-        ) : (
-          <PlaceSuggestions query={query} onSelect={selectWalkOrigin} />
-        )}
-      </PageScrollView>
-    </Page>
+    <PlaceSearchPage
+      title={t('alerts.setup.walkingFrom')}
+      fieldLabel={t('alerts.origin.search')}
+      onSelect={selectWalkOrigin}
+    >
+      <WalkOriginOptions walkOrigin={params.walkOrigin} onSelect={selectWalkOrigin} />
+    </PlaceSearchPage>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { LineBadge } from '@/components/common/LineBadge';
 import { network } from '@/constants/network';
 import { spacing } from '@/constants/theme';
+import { useRoutesStore } from '@/stores/routesStore';
 import { getStationName } from '@/utils/labels';
 
 interface AlertJourneyProps {
@@ -12,25 +13,42 @@ interface AlertJourneyProps {
   directionId: string;
   /** The train's last station; defaults to the direction's terminus. */
   destinationId?: string;
+  routeId?: string | null;
 }
 
-export function AlertJourney({ stationId, directionId, destinationId }: AlertJourneyProps) {
+export function AlertJourney({
+  stationId,
+  directionId,
+  destinationId,
+  routeId,
+}: AlertJourneyProps) {
   const { t } = useTranslation();
   const { lineId, terminusStationId } = getDirection(network, directionId);
+  const tripDestination = useRoutesStore(
+    ({ routes }) => routes.find(({ id }) => id === routeId)?.to.label,
+  );
+
   return (
     <View style={styles.journey}>
       <LineBadge lineId={lineId} />
-      <AppText style={styles.text}>
-        {t('alerts.journey', {
-          station: getStationName(stationId),
-          destination: getStationName(destinationId ?? terminusStationId),
-        })}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText>
+          {t('alerts.journey', {
+            station: getStationName(stationId),
+            destination: getStationName(destinationId ?? terminusStationId),
+          })}
+        </AppText>
+        {tripDestination !== undefined && (
+          <AppText variant="label" color="secondaryText">
+            {t('alerts.setup.trip', { destination: tripDestination })}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   journey: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -45,6 +45,11 @@ export type TrainChoiceProblem =
 
 type TrainChoiceResult = { kind: 'found'; train: ChosenTrain } | TrainChoiceProblem;
 
+export function getFreshArrivals(snapshot: AlertFeed['arrivals'], nowMs: number) {
+  if (!isSnapshotFresh(snapshot, nowMs)) return [];
+  return snapshot.arrivals.filter((arrival) => isArrivalFresh(arrival, nowMs));
+}
+
 function followDeparture(stop: TrainStop, conditions: PlatformConditions): ChosenTrain {
   const liveTrain = stop.trainId === null ? undefined : findLiveTrain(stop, conditions);
   const { trainId, arrivalMs } = liveTrain ?? stop;
@@ -62,9 +67,7 @@ function findLaterTrain(
   lines: Line[],
 ): TrainChoiceResult {
   const { stationId, directionId, feed, excludedStops, nowMs } = query;
-  const arrivals = isSnapshotFresh(feed.arrivals, nowMs)
-    ? feed.arrivals.arrivals.filter((arrival) => isArrivalFresh(arrival, nowMs))
-    : [];
+  const arrivals = getFreshArrivals(feed.arrivals, nowMs);
   const platform = { stationId, directionId };
   const departure = findNextDeparture({ ...platform, network, lines, arrivals, earliestMs });
   if (!departure) return { kind: 'noTrains' };

@@ -1,7 +1,9 @@
-import { SAME_RUN_TOLERANCE_MS, type PlatformConditions, type ProjectedArrival } from '@bora/core';
-
-/** Well under the shortest headway, so an estimate matches one train at most. */
-const SAME_ESTIMATE_TOLERANCE_MS = 60_000;
+import {
+  SAME_RUN_TOLERANCE_MS,
+  TRAIN_MATCH_TOLERANCE_MS,
+  type PlatformConditions,
+  type ProjectedArrival,
+} from '@bora/core';
 
 /** One train at one platform. `trainId` is null when `arrivalMs` comes from headways. */
 export interface TrainStop {
@@ -16,7 +18,7 @@ export function isSameTrainStop(left: TrainStop, right: TrainStop): boolean {
 
   const differenceMs = Math.abs(left.arrivalMs - right.arrivalMs);
   return left.trainId === null || right.trainId === null
-    ? differenceMs < SAME_ESTIMATE_TOLERANCE_MS
+    ? differenceMs <= TRAIN_MATCH_TOLERANCE_MS
     : left.trainId === right.trainId && differenceMs <= SAME_RUN_TOLERANCE_MS;
 }
 
