@@ -95,8 +95,15 @@ export async function startApnsServer() {
 
   return {
     config: { ...CREDENTIALS, url, keyPath, trustedCertificates: [certificate.cert] },
-    /** For NODE_EXTRA_CA_CERTS of a relay in another process. */
-    certificatePath: path.join(directory, 'tls.pem'),
+    /** The environment that points a production relay process at this server. */
+    variables: {
+      APNS_URL: url,
+      APNS_KEY_PATH: keyPath,
+      APNS_KEY_ID: CREDENTIALS.keyId,
+      APNS_TEAM_ID: CREDENTIALS.teamId,
+      APNS_TOPIC: CREDENTIALS.topic,
+      NODE_EXTRA_CA_CERTS: path.join(directory, 'tls.pem'),
+    },
     requests,
     scriptedReplies,
     sessions,

@@ -37,7 +37,7 @@ function createProvider(config: ApnsConfig, key: Buffer): Provider {
     token: { key, keyId: config.keyId, teamId: config.teamId },
     address: hostname,
     port: port ? Number(port) : HTTPS_PORT,
-    ca: config.trustedCertificates ?? [],
+    ca: config.trustedCertificates,
     requestTimeout: PUSH_TIMEOUT_MS,
     // node-apn retries with no delay; the dispatcher retries with backoff instead.
     connectionRetryLimit: 0,

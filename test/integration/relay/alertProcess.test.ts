@@ -1,9 +1,26 @@
 import axios from 'axios';
+import { startApnsServer } from '../../fakes/apnsServer';
 import { buildAlertRequest } from '../../support/alertBuilders';
 import { startRelayEnvironment, type RelayEnvironment } from '../../support/relayEnvironment';
 import { waitUntil } from '../../support/waitUntil';
 
 let environment: RelayEnvironment;
+
+/** Resolves to the alert's id. */
+async function postDueAlert(relayUrl: string, pushToken: string): Promise<string> {
+  const request = buildAlertRequest({
+    trainId: null,
+    leaveAt: new Date().toISOString(),
+    pushToken,
+  });
+  await axios.post(`${relayUrl}/alerts`, request);
+  return request.id;
+}
+
+function waitUntilFired(relayUrl: string, alertId: string) {
+  const alertUrl = `${relayUrl}/alerts/${alertId}`;
+  return waitUntil(async () => (await axios.get(alertUrl)).data.state === 'fired');
+}
 
 /** Starts the production relay and resolves once FCM has received, but not answered, a push. */
 async function startRelayWithPushInFlight() {
@@ -12,18 +29,14 @@ async function startRelayWithPushInFlight() {
   environment.fcm.hooks.beforeReply = () => answer;
 
   const relayProcess = environment.spawnRelay();
-  const url = await relayProcess.waitForUrl();
-  const leaveAt = new Date().toISOString();
-  const request = buildAlertRequest({ trainId: null, leaveAt, pushToken: 'fcm:token' });
-  await axios.post(`${url}/alerts`, request);
+  const alertId = await postDueAlert(await relayProcess.waitForUrl(), 'fcm:token');
   await waitUntil(() => environment.fcm.messages.length);
-  return { relayProcess, alertId: request.id, answerPush };
+  return { relayProcess, alertId, answerPush };
 }
 
 /** Starts another process, waits until the alert has fired, and lists the tag of every push. */
 async function listTagsAfterRestart(alertId: string): Promise<string[]> {
-  const url = await environment.spawnRelay().waitForUrl();
-  await waitUntil(async () => (await axios.get(`${url}/alerts/${alertId}`)).data.state === 'fired');
+  await waitUntilFired(await environment.spawnRelay().waitForUrl(), alertId);
   return environment.fcm.messages.map(({ android }) => android.notification.tag);
 }
 
@@ -47,5 +60,20 @@ describe('a push in flight', () => {
     answerPush();
     await exitCode;
     expect(await listTagsAfterRestart(alertId)).toEqual([alertId]);
+  });
+});
+
+describe('the production APNs configuration', () => {
+  let apns: Awaited<ReturnType<typeof startApnsServer>>;
+
+  beforeEach(async () => {
+    apns = await startApnsServer();
+  });
+  afterEach(() => apns.close());
+
+  it("delivers to a server that Node's own roots trust", async () => {
+    const url = await environment.spawnRelay(apns.variables).waitForUrl();
+    await waitUntilFired(url, await postDueAlert(url, `apns:${'a1'.repeat(32)}`));
+    expect(apns.requests).toHaveLength(1);
   });
 });

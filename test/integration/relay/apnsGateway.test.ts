@@ -116,7 +116,7 @@ describe('the APNs gateway', () => {
   });
 
   it('refuses at start a keyPath that holds no key', () => {
-    expect(() => createGateway({ keyPath: server.certificatePath })).toThrow(
+    expect(() => createGateway({ keyPath: server.variables.NODE_EXTRA_CA_CERTS })).toThrow(
       'Failed to generate token',
     );
   });
