@@ -1,0 +1,33 @@
+import { getArrivalTimeMs } from '@bora/core';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
+import { usePlatformArrivals } from '@/hooks/stations/useArrivals';
+import type { PlatformIds } from '@/services/departures/visibleArrivals';
+import { NoTrainsRow } from './NoTrainsRow';
+import { TrainRow } from './TrainRow';
+
+interface TrainListProps extends PlatformIds {
+  walkSeconds: number | null;
+}
+
+export function TrainList({ walkSeconds, ...platform }: TrainListProps) {
+  const { arrivals, isLive } = usePlatformArrivals(platform);
+  if (arrivals.length === 0) return <NoTrainsRow {...platform} />;
+
+  return (
+    <LayoutAnimationConfig skipEntering>
+      {arrivals.map((arrival, arrivalIndex) => (
+        <TrainRow
+          key={arrival.trainId}
+          {...platform}
+          trainId={arrival.trainId}
+          destinationId={arrival.destinationId}
+          arrivalMs={getArrivalTimeMs(arrival)}
+          heldSeconds={arrival.isHeld ? arrival.etaSeconds : null}
+          walkSeconds={walkSeconds}
+          isLive={isLive}
+          isFirst={arrivalIndex === 0}
+        />
+      ))}
+    </LayoutAnimationConfig>
+  );
+}

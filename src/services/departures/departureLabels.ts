@@ -1,0 +1,34 @@
+import { formatClockTime, type LeaveAdvice } from '@bora/core';
+import type { TFunction } from 'i18next';
+import { formatDuration, formatSpokenDuration } from '@/utils/labels';
+import type { NoTrainsReason } from './noTrainsReason';
+
+interface AdviceLabel {
+  text: string;
+  spokenText: string;
+}
+
+export function formatAdvice(t: TFunction, advice: LeaveAdvice): AdviceLabel {
+  if (advice.kind !== 'leaveLater') {
+    const text = t(`stations.advice.${advice.kind}`);
+    return { text, spokenText: text };
+  }
+
+  // Rounding up would make the rider late.
+  const flooredSeconds = advice.seconds - (advice.seconds % 60);
+  const duration =
+    flooredSeconds > 0
+      ? formatDuration(t, flooredSeconds)
+      : t('stations.advice.seconds', { seconds: advice.seconds });
+  const spokenDuration = formatSpokenDuration(t, flooredSeconds);
+  return {
+    text: t('stations.advice.leaveLater', { duration }),
+    spokenText: t('stations.advice.leaveLater', { duration: spokenDuration }),
+  };
+}
+
+export function formatNoTrainsReason(t: TFunction, reason: NoTrainsReason): string {
+  return reason.kind === 'beforeFirstTrain'
+    ? t('stations.firstTrain', { time: formatClockTime(reason.firstTrainMs) })
+    : t(`stations.noTrains.${reason.kind}`);
+}
