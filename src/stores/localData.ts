@@ -1,16 +1,16 @@
 import { setClockOffsetMs } from '@/services/relay/serverClock';
-import { useAlertsStore } from './alertsStore';
+import { deleteAllAlerts, useAlertsStore } from './alertsStore';
 import { tickClock } from './clockStore';
 import { useFavoritesStore } from './favoritesStore';
 import { useOriginStore } from './originStore';
 import { usePlacesStore } from './placesStore';
 import { useRoutesStore } from './routesStore';
-import { useSettingsStore } from './settingsStore';
+import { updateSettings, useSettingsStore } from './settingsStore';
 import { useSnapshotCacheStore } from './snapshotCacheStore';
+import { resetTrip } from './tripStore';
 import { useWalkCacheStore } from './walkCacheStore';
 
-export const PERSISTED_STORES = [
-  useAlertsStore,
+const RESETTABLE_STORES = [
   useFavoritesStore,
   useOriginStore,
   usePlacesStore,
@@ -19,6 +19,8 @@ export const PERSISTED_STORES = [
   useSnapshotCacheStore,
   useWalkCacheStore,
 ];
+
+export const PERSISTED_STORES = [...RESETTABLE_STORES, useAlertsStore];
 
 export async function loadLocalData(): Promise<void> {
   await Promise.all(PERSISTED_STORES.map(async (store) => store.persist.rehydrate()));
@@ -29,4 +31,12 @@ export async function loadLocalData(): Promise<void> {
 /** Writes every store again, after a failed write. */
 export function saveLocalData(): void {
   for (const store of PERSISTED_STORES) store.saveState();
+}
+
+/** The alerts store is emptied, not reset, because it must keep the relay's pending deletion. */
+export function deleteLocalData(): void {
+  deleteAllAlerts(useSettingsStore.getState().installId);
+  for (const store of RESETTABLE_STORES) store.resetState();
+  resetTrip();
+  updateSettings({ isOnboarded: true });
 }

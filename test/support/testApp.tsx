@@ -10,6 +10,7 @@ import { PERSISTED_STORES } from '@/stores/localData';
 import { useLocationStore } from '@/stores/locationStore';
 import { updateSettings } from '@/stores/settingsStore';
 import { useStreetsStore } from '@/stores/streetsStore';
+import { useTripStore } from '@/stores/tripStore';
 import { createMemoryDatasetStorage } from '../../dev/app/browser/memoryDatasetStorage';
 import { createFakeLocationSource } from '../fakes/fakeLocationSource';
 import { createFakeMap } from '../fakes/fakeMap';
@@ -45,7 +46,7 @@ async function clearMemory() {
   for (const store of PERSISTED_STORES) store.resetState();
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(storedEntries as [string, string][]);
-  for (const store of [useDeviceStore, useLocationStore, useStreetsStore] as any[]) {
+  for (const store of [useDeviceStore, useLocationStore, useStreetsStore, useTripStore] as any[]) {
     store.setState(store.getInitialState(), true);
   }
   onlineManager.setOnline(true);
