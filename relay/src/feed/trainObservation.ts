@@ -1,3 +1,4 @@
+import { groupBy } from '@bora/core';
 import type { Prediction } from '../operator/parseWaitingTimes';
 import { compareArrivalTimes, type PlatformTable } from './platformTable';
 
@@ -15,17 +16,12 @@ export interface TrainObservation {
 }
 
 function groupByTrainId(table: PlatformTable): Map<string, Prediction[]> {
-  const predictionsByTrainId = new Map<string, Prediction[]>();
-  function addPrediction(prediction: Prediction): void {
-    const predictions = predictionsByTrainId.get(prediction.trainId);
-    if (predictions) predictions.push(prediction);
-    else predictionsByTrainId.set(prediction.trainId, [prediction]);
-  }
-
+  // Not `flat`, which is several times slower in V8.
+  const predictions: Prediction[] = [];
   for (const platforms of table.values()) {
-    for (const platformPredictions of platforms) platformPredictions.forEach(addPrediction);
+    for (const platformPredictions of platforms) predictions.push(...platformPredictions);
   }
-  return predictionsByTrainId;
+  return groupBy(predictions, ({ trainId }) => trainId);
 }
 
 export function listTrainObservations(table: PlatformTable): TrainObservation[] {

@@ -1,5 +1,4 @@
-import { NETWORK_TIME_ZONE } from '@bora/core';
-import { IANAZone } from 'luxon';
+import { getUtcOffsetMs } from '@bora/core';
 
 /** The `Date` header has whole seconds and arrives late, so a smaller change is noise. */
 const SKEW_TOLERANCE_MS = 3000;
@@ -36,9 +35,8 @@ export function createClockSkewEstimator() {
  * repeated autumn hour it takes the reading nearest to `nowMs`.
  */
 export function createHoraParser(nowMs: number, clockSkewMs: number) {
-  const zone = IANAZone.create(NETWORK_TIME_ZONE);
-  const earlierOffsetMs = zone.offset(nowMs + clockSkewMs - DAYLIGHT_SAVING_SEARCH_MS) * 60_000;
-  const laterOffsetMs = zone.offset(nowMs + clockSkewMs + DAYLIGHT_SAVING_SEARCH_MS) * 60_000;
+  const earlierOffsetMs = getUtcOffsetMs(nowMs + clockSkewMs - DAYLIGHT_SAVING_SEARCH_MS);
+  const laterOffsetMs = getUtcOffsetMs(nowMs + clockSkewMs + DAYLIGHT_SAVING_SEARCH_MS);
   // A reply's 111 rows share about ten values.
   const rowTimeByHora = new Map<string, RowTime | undefined>();
 
