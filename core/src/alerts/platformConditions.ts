@@ -4,7 +4,13 @@ import {
   projectArrivals,
   type ProjectedArrival,
 } from '../arrivals';
-import type { ArrivalsSnapshot, LineState, RideTimesSnapshot, StatusSnapshot } from '../models';
+import type {
+  Arrival,
+  ArrivalsSnapshot,
+  LineState,
+  RideTimesSnapshot,
+  StatusSnapshot,
+} from '../models';
 import {
   getBoardableDirections,
   getHeadwaySeconds,
@@ -37,6 +43,12 @@ export interface PlatformConditions {
   headwayMs: number;
 }
 
+/** The arrivals that may be treated as live: none while the feed is down. */
+export function getFreshArrivals(snapshot: ArrivalsSnapshot, nowMs: number): Arrival[] {
+  if (!isSnapshotFresh(snapshot, nowMs)) return [];
+  return snapshot.arrivals.filter((arrival) => isArrivalFresh(arrival, nowMs));
+}
+
 function getLineState(network: Network, status: StatusSnapshot, lineId: string, nowMs: number) {
   const line = status.lines.find(({ id }) => id === lineId);
   if (!line || !isSnapshotFresh(status, nowMs)) return 'normal';
@@ -56,9 +68,7 @@ function getLineState(network: Network, status: StatusSnapshot, lineId: string, 
 export function createConditionsLookup(network: Network, feed: AlertFeed, nowMs: number) {
   const conditionsByPlatform = new Map<string, PlatformConditions | null>();
   const rideTimes = feed.rideTimes?.rideTimes;
-  const arrivals = isSnapshotFresh(feed.arrivals, nowMs)
-    ? feed.arrivals.arrivals.filter((arrival) => isArrivalFresh(arrival, nowMs))
-    : [];
+  const arrivals = getFreshArrivals(feed.arrivals, nowMs);
 
   function computeConditions({ stationId, directionId }: PlatformIds): PlatformConditions | null {
     const direction = getBoardableDirections(network, stationId).find(
