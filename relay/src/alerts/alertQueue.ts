@@ -1,4 +1,4 @@
-import type { ActiveAlert, AlertState } from '@bora/core';
+import { isAlertActive, type ActiveAlert, type AlertState } from '@bora/core';
 import type { Queryable } from '../database';
 import type { PushPlatform } from '../push/pushGateways';
 import { IS_ACTIVE } from './alertRepository';
@@ -39,15 +39,18 @@ export async function claimDueAlerts(transaction: Queryable, filter: ClaimFilter
   return rows;
 }
 
-/** Reads in pages and takes no locks, so that dispatch and API calls run in between. */
+/**
+ * Reads in pages and takes no locks, so that dispatch and API calls run in between.
+ * The last page may run past `untilMs`.
+ */
 export async function* readActiveAlertPages(database: Queryable, fromMs: number, untilMs: number) {
   let cursor: { leaveAtMs: number; id: string } | undefined = { leaveAtMs: fromMs, id: '' };
-  while (cursor) {
+  while (cursor && cursor.leaveAtMs <= untilMs) {
     const { rows }: { rows: ActiveAlert[] } = await database.query<ActiveAlert>(
       `SELECT ${ACTIVE_COLUMNS} FROM alerts
-       WHERE ${IS_ACTIVE} AND (leave_at, id) > ($1, $2) AND leave_at <= $3
+       WHERE ${IS_ACTIVE} AND (leave_at, id) > ($1, $2)
        ORDER BY leave_at, id LIMIT ${PAGE_ROW_COUNT}`,
-      [new Date(cursor.leaveAtMs), cursor.id, new Date(untilMs)],
+      [new Date(cursor.leaveAtMs), cursor.id],
     );
     yield rows;
     cursor = rows[PAGE_ROW_COUNT - 1];
@@ -65,25 +68,24 @@ export async function saveAlertChanges(
   const changes = candidates.filter(({ previous, next }) => next !== previous);
   if (changes.length === 0) return;
   await database.query(
-    `WITH changes AS (
-       SELECT *, ${IS_ACTIVE} AS is_active
-       FROM unnest($1::text[], $2::timestamptz[], $3::timestamptz[], $4::text[], $5::text[])
-         AS input (id, previous_leave_at, leave_at, train_id, state)
-     ), unlocked AS (
-       SELECT id, ${IS_ACTIVE} AS was_active FROM alerts WHERE id = ANY ($1) FOR UPDATE SKIP LOCKED
-     )
-     UPDATE alerts SET
-       leave_at = changes.leave_at, train_id = changes.train_id, state = changes.state,
-       walk_seconds = CASE WHEN is_active THEN walk_seconds END,
-       push_token = CASE WHEN is_active THEN push_token END
-     FROM changes JOIN unlocked USING (id)
-     WHERE alerts.id = changes.id AND was_active AND alerts.leave_at = previous_leave_at`,
+    `UPDATE alerts SET
+       leave_at = next_leave_at, train_id = next_train_id, state = next_state,
+       walk_seconds = CASE WHEN stays_active THEN walk_seconds END,
+       push_token = CASE WHEN stays_active THEN push_token END
+     FROM unnest($1::text[], $2::timestamptz[], $3::timestamptz[], $4::text[], $5::text[], $6::bool[])
+       AS change (alert_id, previous_leave_at, next_leave_at, next_train_id, next_state, stays_active),
+     LATERAL (
+       SELECT id FROM alerts WHERE id = alert_id AND leave_at = previous_leave_at AND ${IS_ACTIVE}
+       FOR UPDATE SKIP LOCKED
+     ) AS unchanged
+     WHERE alerts.id = unchanged.id`,
     [
       changes.map(({ previous }) => previous.id),
       changes.map(({ previous }) => new Date(previous.leaveAtMs)),
       changes.map(({ next }) => new Date(next.leaveAtMs)),
       changes.map(({ next }) => next.trainId),
       changes.map(({ next }) => next.state),
+      changes.map(({ next }) => isAlertActive(next)),
     ],
   );
 }

@@ -7,6 +7,7 @@ import {
   type PushPayload,
 } from '@bora/core';
 import { z } from 'zod';
+import { postJson, type JsonReply } from './postJson';
 import {
   isRetryableStatus,
   parsePushToken,
@@ -21,8 +22,6 @@ export interface FcmConfig {
   url: string;
   serviceAccountPath: string;
 }
-
-const UNAUTHORIZED_STATUS = 401;
 
 const errorReplySchema = z.object({
   error: z.object({
@@ -54,8 +53,8 @@ function buildMessage(network: Network, pushToken: string, payload: PushPayload)
 }
 
 /** `Retry-After` is either a number of seconds or an HTTP date. */
-function parseRetryAfterMs(header: string | null): number | undefined {
-  if (header === null) return undefined;
+function parseRetryAfterMs(header: string | undefined): number | undefined {
+  if (header === undefined) return undefined;
   const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
   return delayMs > 0 ? delayMs : undefined;
 }
@@ -65,17 +64,13 @@ function findErrorCode(body: unknown): string | undefined {
   return error?.details.find(({ errorCode }) => errorCode)?.errorCode ?? error?.status;
 }
 
-async function classifyResponse(response: Response): Promise<DeliveryResult> {
-  // The body of a 5xx may be HTML.
-  const body: unknown = await response.json().catch(() => null);
-  if (response.ok) return { status: 'delivered' };
+function classifyReply({ status, headers, body }: JsonReply): DeliveryResult {
+  if (status === 200) return { status: 'delivered' };
 
-  const reason = findErrorCode(body) ?? `HTTP ${response.status}`;
-  if (response.status !== UNAUTHORIZED_STATUS && !isRetryableStatus(response.status)) {
-    return { status: 'rejected', reason };
-  }
-  const retryAfterMs = parseRetryAfterMs(response.headers.get('retry-after'));
-  return { status: 'retryable', reason, retryAfterMs };
+  const reason = findErrorCode(body) ?? `HTTP ${status}`;
+  return status === 401 || isRetryableStatus(status)
+    ? { status: 'retryable', reason, retryAfterMs: parseRetryAfterMs(headers['retry-after']) }
+    : { status: 'rejected', reason };
 }
 
 /** Throws when `serviceAccountPath` is not a readable service account file. */
@@ -85,16 +80,12 @@ export function createFcmGateway(config: FcmConfig): PushSender {
   let authClient = createAuthClient(account);
 
   async function sendMessage(pushToken: string, payload: PushPayload): Promise<DeliveryResult> {
-    const { token: accessToken } = await authClient.getAccessToken();
-    const response = await fetch(sendUrl, {
-      method: 'POST',
-      headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
-      body: JSON.stringify({ message: buildMessage(config.network, pushToken, payload) }),
-      signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
-    });
+    const { token } = await authClient.getAccessToken();
+    const message = buildMessage(config.network, pushToken, payload);
+    const reply = await postJson(sendUrl, token!, { message });
     // A new client has no cached access token, so the next attempt requests one.
-    if (response.status === UNAUTHORIZED_STATUS) authClient = createAuthClient(account);
-    return classifyResponse(response);
+    if (reply.status === 401) authClient = createAuthClient(account);
+    return classifyReply(reply);
   }
 
   return {
