@@ -1,4 +1,3 @@
-export * from '../collections/groupBy';
 export * from './dataset/datasetFormat';
 export * from './dataset/parseStreetDataset';
 export { StreetDatasetError } from './dataset/streetDatasetError';

@@ -13,7 +13,7 @@ import { compilePlaces } from './compilePlaces';
 import { compileStreets } from './compileStreets';
 import { roundPoint } from './encodeColumns';
 import { encodeFeatures } from './encodeFeatures';
-import { createProximitySearch } from './proximity';
+import { createStreetNameSearch } from './streetNameSearch';
 
 const MAX_ENTRANCE_STREET_DISTANCE_METERS = 120;
 
@@ -27,12 +27,12 @@ export function compileDataset(source: StreetSource): EncodedStreetDataset {
     aliases,
     points: nodes.map(projection.projectPoint),
   }));
-  const findNearbyLines = createProximitySearch(lines);
+  const findNearbyNames = createStreetNameSearch(lines);
 
   const entrances = source.entrances.map((entrance) => {
     const point = projection.projectPoint(entrance);
-    const [nearestLine] = findNearbyLines(point, MAX_ENTRANCE_STREET_DISTANCE_METERS);
-    return { ...roundPoint(point), name: entrance.name, streetName: nearestLine?.name };
+    const [streetName] = findNearbyNames(point, MAX_ENTRANCE_STREET_DISTANCE_METERS);
+    return { ...roundPoint(point), name: entrance.name, streetName };
   });
 
   return {
@@ -44,8 +44,8 @@ export function compileDataset(source: StreetSource): EncodedStreetDataset {
     entrances,
     localities: compileLocalities(source, projection),
     ...encodeFeatures([
-      ...compileStreets({ lines, addresses, findNearbyLines, projection }),
-      ...compilePlaces({ places, findNearbyLines, projection }),
+      ...compileStreets({ lines, addresses, findNearbyNames, projection }),
+      ...compilePlaces({ places, findNearbyNames, projection }),
     ]),
   };
 }

@@ -1,28 +1,27 @@
 import { groupBy, type PlanarProjection } from '@bora/core';
 import type { SourcePlace } from '../streetSource';
-import type { Feature, StreetLine } from './feature';
+import type { Feature } from './feature';
 import { buildNameKey } from './nameKey';
-import { clusterShapes, type ProximitySearch } from './proximity';
+import { clusterShapes } from './proximity';
+import type { StreetNameSearch } from './streetNameSearch';
 
 /** Namesakes this close are one place: a museum, its building and the bus stops outside it. */
 const MAX_PLACE_GAP_METERS = 200;
 
 interface PlaceInputs {
   places: SourcePlace[];
-  findNearbyLines: ProximitySearch<StreetLine>;
+  findNearbyNames: StreetNameSearch;
   projection: PlanarProjection;
 }
 
 /** Omits a place that only repeats the name of the street that it is on. */
-export function compilePlaces({ places, findNearbyLines, projection }: PlaceInputs): Feature[] {
+export function compilePlaces({ places, findNearbyNames, projection }: PlaceInputs): Feature[] {
   const shapes = places.map((place) => ({ ...place, points: [projection.projectPoint(place)] }));
 
   function isNamedAfterStreet({ name, point }: Feature): boolean {
     const key = buildNameKey(name);
-    const streetNames = new Set(
-      findNearbyLines(point, MAX_PLACE_GAP_METERS).map((line) => line.name),
-    );
-    return [...streetNames].some((streetName) => buildNameKey(streetName) === key);
+    const streetNames = findNearbyNames(point, MAX_PLACE_GAP_METERS);
+    return streetNames.some((streetName) => buildNameKey(streetName) === key);
   }
 
   return [...groupBy(shapes, ({ name }) => buildNameKey(name)).values()]

@@ -9,7 +9,8 @@ import type { SourceAddress } from '../streetSource';
 import type { Feature, House, StreetLine } from './feature';
 import { parseHouseNumberTag } from './houseNumberTag';
 import { buildNameKey, isSimilarName } from './nameKey';
-import { clusterShapes, findCentralPoint, type ProximitySearch } from './proximity';
+import { clusterShapes, findCentralPoint } from './proximity';
+import type { StreetNameSearch } from './streetNameSearch';
 
 /** Parts of one name that are farther apart than this are separate streets. */
 const MAX_STREET_GAP_METERS = 250;
@@ -29,7 +30,7 @@ interface StreetPart extends StreetLine {
 interface StreetInputs {
   lines: StreetLine[];
   addresses: SourceAddress[];
-  findNearbyLines: ProximitySearch<StreetLine>;
+  findNearbyNames: StreetNameSearch;
   projection: PlanarProjection;
 }
 
@@ -44,11 +45,11 @@ export function compileStreets(inputs: StreetInputs): Feature[] {
 /** An address that misspells the street beside it joins that street, and adds an alias to it. */
 function buildAddressPart(
   address: SourceAddress,
-  { findNearbyLines, projection }: StreetInputs,
+  { findNearbyNames, projection }: StreetInputs,
 ): StreetPart {
   const { streetName } = address;
   const point = projection.projectPoint(address);
-  const nearbyNames = findNearbyLines(point, MAX_ADDRESS_SETBACK_METERS).map(({ name }) => name);
+  const nearbyNames = findNearbyNames(point, MAX_ADDRESS_SETBACK_METERS);
   const streetKey = buildNameKey(streetName);
   const name =
     nearbyNames.find((nearbyName) => buildNameKey(nearbyName) === streetKey) ??

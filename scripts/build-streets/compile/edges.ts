@@ -61,7 +61,8 @@ function mergeChains(edges: Edge[]): Edge[] {
   }
 
   const chains: Edge[] = [];
-  for (const edge of remainingEdges) {
+  for (const edge of edges) {
+    if (!remainingEdges.has(edge)) continue;
     remainingEdges.delete(edge);
     chains.push(extendTarget(reverseEdge(extendTarget(edge))));
   }

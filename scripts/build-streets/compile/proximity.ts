@@ -25,8 +25,9 @@ export function createProximitySearch<T extends Shape>(shapes: T[]): ProximitySe
   tree.finish();
 
   return (point, radiusMeters) => {
+    const { x, y } = point;
     const nearbyShapes = tree
-      .neighbors(point.x, point.y, Infinity, radiusMeters)
+      .search(x - radiusMeters, y - radiusMeters, x + radiusMeters, y + radiusMeters)
       .map((index) => {
         const { shape, start, end } = segments[index]!;
         const nearestPoint = findNearestSegmentPoint(point, start, end);
@@ -40,6 +41,7 @@ export function createProximitySearch<T extends Shape>(shapes: T[]): ProximitySe
 
 /** Single-linkage clustering: shapes at most `maxGapMeters` apart share a cluster. */
 export function clusterShapes<T extends Shape>(shapes: T[], maxGapMeters: number): T[][] {
+  if (shapes.length === 1) return [shapes];
   const findNearbyShapes = createProximitySearch(shapes);
   const neighboursByShape = new Map(shapes.map((shape) => [shape, new Set<T>()]));
   for (const shape of shapes) {

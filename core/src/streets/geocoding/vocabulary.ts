@@ -1,6 +1,6 @@
-/** Portuguese address vocabulary, in the form that `tokenizeAddress` produces. */
+import { groupBy } from '../../collections/groupBy';
 
-/** Each full word with its space-separated abbreviations. */
+/** Each full word with its space-separated abbreviations, as `tokenizeAddress` spells them. */
 type AbbreviationTable = Record<string, string>;
 
 const STREET_TYPES: AbbreviationTable = {
@@ -93,6 +93,8 @@ const ABBREVIATION_PAIRS = [
   ...[STREET_TYPES, TITLES, OTHER_WORDS].flatMap(listPairs),
   ...NUMBER_WORDS.map((word, index) => ({ word, abbreviation: String(index + 1) })),
 ];
+const PAIRS_BY_WORD = groupBy(ABBREVIATION_PAIRS, ({ word }) => word);
+const PAIRS_BY_ABBREVIATION = groupBy(ABBREVIATION_PAIRS, ({ abbreviation }) => abbreviation);
 
 export type WordClass = 'stopWord' | 'streetType' | 'title' | 'keyword';
 
@@ -111,16 +113,14 @@ export function isGenericName(tokens: string[]): boolean {
 
 /** The words that `token` abbreviates, most common first. */
 export function expandAbbreviation(token: string): string[] {
-  return ABBREVIATION_PAIRS.filter((pair) => pair.abbreviation === token).map(({ word }) => word);
+  return PAIRS_BY_ABBREVIATION.get(token)?.map(({ word }) => word) ?? [];
 }
 
 /** The other spellings of `token`. Map data has abbreviations too, so this works both ways. */
 export function listSynonyms(token: string): string[] {
   const expansions = expandAbbreviation(token);
-  const abbreviations = ABBREVIATION_PAIRS.filter(
-    ({ word }) => word === token || expansions.includes(word),
-  ).map(({ abbreviation }) => abbreviation);
-  return [...expansions, ...abbreviations];
+  const pairs = [token, ...expansions].flatMap((word) => PAIRS_BY_WORD.get(word) ?? []);
+  return [...expansions, ...pairs.map(({ abbreviation }) => abbreviation)];
 }
 
 function splitWords(text: string): string[] {
