@@ -37,7 +37,7 @@ export function LineStopRow({ lineId, stationId }: LineStopRowProps) {
         <View style={[styles.stop, { borderColor: colour }]} />
         <View style={[styles.segment, !isLast && { backgroundColor: colour }]} />
       </View>
-      <View style={[styles.content, !isLast && styles.separator]}>
+      <View style={[styles.content, !isFirst && styles.separator]}>
         <View style={styles.title}>
           <AppText variant="bodyStrong" style={styles.name}>
             {station.name}
@@ -50,7 +50,12 @@ export function LineStopRow({ lineId, stationId }: LineStopRowProps) {
               !station.isTerminalFor.includes(directionId) && (
                 <View key={directionId} style={styles.train}>
                   <NextTrain stationId={stationId} directionId={directionId} size="compact" />
-                  <Icon name={getDirectionIcon(directionIndex)} size={13} color="secondaryText" />
+                  <Icon
+                    name={getDirectionIcon(directionIndex)}
+                    size={13}
+                    color="secondaryText"
+                    style={styles.arrow}
+                  />
                 </View>
               ),
           )}
@@ -81,7 +86,7 @@ const buildStyles = ({ colors }: Theme) =>
       paddingVertical: spacing.sm,
       paddingEnd: spacing.lg,
     },
-    separator: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+    separator: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
     title: {
       minHeight: 38,
       flexShrink: 1,
@@ -92,4 +97,5 @@ const buildStyles = ({ colors }: Theme) =>
     name: { flexShrink: 1 },
     trains: { flexGrow: 1, flexShrink: 1 },
     train: { minHeight: 19, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    arrow: { alignSelf: 'flex-start', marginTop: 3 },
   });

@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useStationListItems } from '@/hooks/stations/useStationListItems';
@@ -18,8 +19,12 @@ interface StationListProps {
 export function StationList({ query, header }: StationListProps) {
   const items = useStationListItems(query);
   const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<StationListItem>>(null);
+  useScrollToTop(listRef);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getStationListItemKey}

@@ -5,7 +5,7 @@ import { getLineStationIds } from './lineDirections';
 const MAX_NEARBY_STATION_COUNT = 5;
 
 export type StationListItem =
-  | { kind: 'heading'; section: 'favorites' | 'nearby' | 'allStations' }
+  | { kind: 'heading'; section: 'favorites' | 'nearby' | 'origin' | 'allStations' }
   | { kind: 'favorite'; stationId: string }
   | { kind: 'station'; stationId: string; walk: WalkEstimate | null }
   | { kind: 'lineHeader'; lineId: string }
@@ -62,14 +62,14 @@ function buildNearbyItems({ nearbyWalks, favoriteIds }: StationListInput): Stati
 
 function buildOriginItems(input: StationListInput): StationListItem[] {
   if (input.nearbyWalks.length > 0) return buildNearbyItems(input);
-  switch (input.originState) {
-    case 'pending':
-      return [{ kind: 'heading', section: 'nearby' }, { kind: 'nearbySkeleton' }];
-    case 'missing':
-      return [{ kind: 'originPrompt' }, ...buildAllStationItems()];
-    case 'known':
-      return [{ kind: 'farOrigin' }, ...buildAllStationItems()];
+  if (input.originState === 'pending') {
+    return [{ kind: 'heading', section: 'nearby' }, { kind: 'nearbySkeleton' }];
   }
+  return [
+    { kind: 'heading', section: 'origin' },
+    { kind: input.originState === 'missing' ? 'originPrompt' : 'farOrigin' },
+    ...buildAllStationItems(),
+  ];
 }
 
 export function buildStationListItems(input: StationListInput): StationListItem[] {
