@@ -1,9 +1,11 @@
-import { SAME_RUN_TOLERANCE_MS, type ProjectedArrival } from '../arrivals';
+import type { ProjectedArrival } from '../arrivals';
 import { calculateLeaveTime, calculateTrainArrivalTime, type LeadTime } from './leaveTime';
 import type { PlatformConditions } from './platformConditions';
 
 /** An arrival that differs from the stored one by less than this counts as the same time. */
 export const SHIFT_THRESHOLD_MS = 30_000;
+/** Below the shortest round trip, so that a train's next run is never taken for a delay. */
+const MAX_SHIFT_MS = 20 * 60_000;
 
 export interface AlertTiming extends LeadTime {
   /** Null until the alert binds to a real train. */
@@ -32,7 +34,7 @@ function findNearestThroughTrain(
   // While the data ends before an estimate, a train not yet seen may be nearer than an early one.
   const isBeyondData =
     alert.trainId === null && trains.every((train) => calculateShiftMs(alert, train) < 0);
-  const maxAdvanceMs = isBeyondData ? headwayMs / 2 : SAME_RUN_TOLERANCE_MS;
+  const maxAdvanceMs = isBeyondData ? headwayMs / 2 : MAX_SHIFT_MS;
 
   return trains
     .filter((train) => train.trainId !== alert.trainId && train.destinationId === terminusStationId)
@@ -49,8 +51,7 @@ export function selectTrain(
   if (alert.trainId !== null) {
     const boundTrain = conditions.trains.find(
       (train) =>
-        train.trainId === alert.trainId &&
-        Math.abs(calculateShiftMs(alert, train)) <= SAME_RUN_TOLERANCE_MS,
+        train.trainId === alert.trainId && Math.abs(calculateShiftMs(alert, train)) <= MAX_SHIFT_MS,
     );
     if (boundTrain) return { kind: 'confirmed', train: boundTrain };
 

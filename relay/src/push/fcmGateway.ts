@@ -8,12 +8,7 @@ import {
 } from '@bora/core';
 import { z } from 'zod';
 import { postJson, type JsonReply } from './postJson';
-import {
-  isRetryableStatus,
-  parsePushToken,
-  PUSH_TIMEOUT_MS,
-  type PushSender,
-} from './pushGateways';
+import { isRetryableStatus, parsePushToken, type PushSender } from './pushGateways';
 import { createAuthClient, readServiceAccount } from './serviceAccount';
 
 export interface FcmConfig {

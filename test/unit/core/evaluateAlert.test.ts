@@ -56,7 +56,7 @@ describe('firing', () => {
 });
 
 describe('the 30 s rule', () => {
-  it.each([30, -30, 60])('moves leaveAt when the arrival shifts by %i s', (shiftSeconds) => {
+  it.each([30, -30, 60, 900])('moves leaveAt when the arrival shifts by %i s', (shiftSeconds) => {
     const { alert } = evaluateAt(10, listTrains({ '21C': 900 + shiftSeconds }));
     expect(alert).toMatchObject({ state: 'updated', leaveAtMs: toMs(420 + shiftSeconds) });
   });
