@@ -1,5 +1,6 @@
 export * from './alerts';
 export * from './arrivals';
+export * from './collections/calculateMedian';
 export * from './collections/groupBy';
 export * from './geo/distance';
 export * from './models';

@@ -1,7 +1,8 @@
-import { formatClockTime } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { useFeedState, type TimestampedSnapshotName } from '@/hooks/feed/useFeedState';
 import { useSnapshot } from '@/hooks/feed/useSnapshot';
+import { useClockValue } from '@/hooks/useClockValue';
+import { formatPastTime } from '@/utils/pastTime';
 import { Banner } from './Banner';
 
 interface FeedBannerProps {
@@ -19,9 +20,11 @@ export function FeedBanner({ snapshotName }: FeedBannerProps) {
 function OutageBanner({ snapshotName, cause }: FeedBannerProps & { cause: 'offline' | 'down' }) {
   const { t } = useTranslation();
   const updatedAt = useSnapshot(snapshotName, (snapshot) => snapshot.updatedAt);
-  const message = updatedAt
-    ? t('common.feed.lastUpdated', { time: formatClockTime(Date.parse(updatedAt)) })
-    : t('common.feed.neverUpdated');
+  const message = useClockValue((nowMs) =>
+    updatedAt
+      ? t('common.feed.lastUpdated', { time: formatPastTime(t, Date.parse(updatedAt), nowMs) })
+      : t('common.feed.neverUpdated'),
+  );
 
   return (
     <Banner
