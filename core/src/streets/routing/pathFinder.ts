@@ -1,7 +1,7 @@
 import { calculatePlanarDistance, type PlanarPoint } from '../projection';
 import type { EdgeSnap } from './edgeSnapper';
 import { buildConnectors, buildSameEdgePath, calculateLevelCost, type Path } from './partialEdges';
-import { UNREACHED_COST, type ShortestPathTree } from './shortestPathTree';
+import type { ShortestPathTree } from './shortestPathTree';
 import { getComponentIndex, type StreetGraph } from './streetGraph';
 
 /** A place to leave the graph, from which the walk goes straight to the destination's point. */
@@ -19,7 +19,7 @@ interface DestinationPath extends Path {
   accessPoint: AccessPoint;
 }
 
-type PathFinder = (destination: Destination, maxCost?: number) => DestinationPath | null;
+type PathFinder = (destination: Destination, maxCost: number) => DestinationPath | null;
 
 /** Roots `tree` at `origin`. The result is valid until the next call with the same `tree`. */
 export function startPathSearch(
@@ -30,7 +30,7 @@ export function startPathSearch(
   const originComponent = getComponentIndex(graph, origin.edge);
   tree.resetSources(buildConnectors(graph, origin));
 
-  return ({ point, accessPoints }, maxCost = UNREACHED_COST) => {
+  return ({ point, accessPoints }, maxCost) => {
     const connectedAccessPoints = accessPoints.filter(
       ({ snap }) => getComponentIndex(graph, snap.edge) === originComponent,
     );

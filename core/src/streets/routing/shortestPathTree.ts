@@ -1,10 +1,10 @@
-import FlatQueue from 'flatqueue';
 import type { PlanarPoint } from '../projection';
+import { createBucketQueue, type BucketQueue } from './bucketQueue';
 import type { Connector } from './partialEdges';
 import { COST_PER_METER, getEdgePoints, NO_ARC, type StreetGraph } from './streetGraph';
 
 /** Larger than any path cost, and small enough to stay an unboxed integer. */
-export const UNREACHED_COST = 2 ** 30 - 1;
+const UNREACHED_COST = 2 ** 30 - 1;
 
 export interface ShortestPathTree {
   /** Discards the tree and roots a new one at the nodes of `sources`. */
@@ -32,6 +32,7 @@ export function createShortestPathTree(graph: StreetGraph): ShortestPathTree {
     settledFlags: new Uint8Array(nodeCount),
     reachedNodes: [],
     sources: [],
+    queue: createBucketQueue(),
   };
   return {
     resetSources: (sources) => resetSources(state, sources),
@@ -48,6 +49,7 @@ interface SearchState {
   reachedNodes: number[];
   /** Cheapest first: both ends of a loop edge are the same node. */
   sources: Connector[];
+  queue: BucketQueue;
 }
 
 function resetSources(state: SearchState, sources: Connector[]): void {
@@ -70,10 +72,9 @@ function resetSources(state: SearchState, sources: Connector[]): void {
 
 function growTree<T extends Connector>(
   { nodes: { xs, ys }, edgeNodes, edgeCosts, firstArcs, nextArcs }: StreetGraph,
-  { costs, parentArcs, settledFlags, reachedNodes }: SearchState,
+  { costs, parentArcs, settledFlags, reachedNodes, queue }: SearchState,
   { targets, goal, maxCost }: { targets: T[]; goal: PlanarPoint; maxCost: number },
 ): T | null {
-  const queue = new FlatQueue<number>();
   const targetNodes = new Set(targets.map(({ node }) => node));
   let bestTarget: T | null = null;
   let bestCost = maxCost;
@@ -81,7 +82,8 @@ function growTree<T extends Connector>(
   function enqueueNode(node: number, cost: number): void {
     const deltaX = xs[node]! - goal.x;
     const deltaY = ys[node]! - goal.y;
-    queue.push(node, cost + ((Math.sqrt(deltaX * deltaX + deltaY * deltaY) * COST_PER_METER) | 0));
+    const priority = cost + ((Math.sqrt(deltaX * deltaX + deltaY * deltaY) * COST_PER_METER) | 0);
+    if (priority < bestCost) queue.push(node, priority);
   }
 
   function updateBestTarget(): void {
@@ -93,14 +95,14 @@ function growTree<T extends Connector>(
     }
   }
 
+  queue.clear();
   for (let index = 0; index < reachedNodes.length; index++) {
     const node = reachedNodes[index]!;
     if (!settledFlags[node]) enqueueNode(node, costs[node]!);
   }
   updateBestTarget();
 
-  while (queue.length > 0 && queue.peekValue()! < bestCost) {
-    const node = queue.pop()!;
+  for (let node = queue.popBelow(bestCost); node !== undefined; node = queue.popBelow(bestCost)) {
     if (settledFlags[node]) continue;
     settledFlags[node] = 1;
     if (targetNodes.has(node)) updateBestTarget();

@@ -9,8 +9,8 @@ import {
 import type { EncodedStreetDataset } from '../dataset/datasetFormat';
 import type { PlanarPoint } from '../projection';
 
-/** A cost is a time, in centimetres of level walking, so that searches add integers. */
-export const COST_PER_METER = 100;
+/** A cost is a time, in decimetres of level walking, so that searches add integers. */
+export const COST_PER_METER = 10;
 const STEPS_COST_PER_METER = 2 * COST_PER_METER;
 
 export const NO_ARC = -1;

@@ -17,6 +17,7 @@ import { createShortestPathTree } from './shortestPathTree';
 import { estimateDescentSeconds, findStationEntrances, projectPlatform } from './stationAccess';
 import { COST_PER_METER } from './streetGraph';
 
+const MAX_WALK_METERS = 100_000;
 /** The bound of the station search: just over an hour on foot. */
 const MAX_STATION_WALK_METERS = 5000;
 
@@ -55,7 +56,8 @@ export function createStreetRouter(
     if (!fromSnap || !toSnap) return null;
 
     const findPath = startPathSearch(graph, tree, fromSnap);
-    const path = findPath({ point: toSnap.queryPoint, accessPoints: [{ snap: toSnap }] });
+    const destination = { point: toSnap.queryPoint, accessPoints: [{ snap: toSnap }] };
+    const path = findPath(destination, calculateLevelCost(MAX_WALK_METERS));
     return path && buildWalkingRoute(projection, path);
   }
 
