@@ -43,7 +43,7 @@ export function TripTimeOptions() {
       {time.mode !== 'now' && (
         <Card>
           <TimeField
-            label={t(`trip.time.${time.mode}`)}
+            label={t(`trip.time.fields.${time.mode}`)}
             valueMs={time.timeMs}
             onChange={(timeMs) => updateTrip({ time: { ...time, timeMs } })}
           />
