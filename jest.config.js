@@ -18,7 +18,11 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The entry that Metro uses. In the CommonJS build, worklets capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',

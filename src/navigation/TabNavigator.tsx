@@ -62,8 +62,7 @@ const styles = StyleSheet.create({
   label: {
     flexShrink: 0,
     fontFamily: 'System',
-    fontSize: 11,
-    lineHeight: 14,
-    marginHorizontal: -5,
+    fontSize: 10,
+    lineHeight: 13,
   },
 });

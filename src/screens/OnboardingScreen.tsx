@@ -84,6 +84,11 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.md },
   icon: { width: 72, height: 72, borderRadius: 17, alignSelf: 'center' },
   title: { textAlign: 'center', marginBottom: spacing.xs },
-  actions: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+  actions: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
   skipButton: { position: 'absolute', top: spacing.sm, end: spacing.xs },
 });

@@ -17,3 +17,14 @@ jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) };
 });
+
+// Jest has no layout engine, so FlashList would measure 0 × 0 and render every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const createMeasure = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: createMeasure(844),
+    measureFirstChildLayout: createMeasure(0),
+    measureItemLayout: createMeasure(120),
+  };
+});

@@ -2,6 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { fetchSnapshot, type SnapshotName, type Snapshots } from '@/services/feed/snapshotService';
+import { correctClockDrift } from '@/stores/clockStore';
 import { cacheSnapshot, useSnapshotCacheStore } from '@/stores/snapshotCacheStore';
 
 export const POLL_INTERVALS_MS: Record<SnapshotName, number> = {
@@ -24,6 +25,7 @@ function useSnapshotOptions<Name extends SnapshotName>(name: Name) {
     queryKey: getSnapshotQueryKey(name),
     async queryFn() {
       const snapshot = await fetchSnapshot(relayClient, name);
+      correctClockDrift();
       cacheSnapshot(name, snapshot);
       return snapshot;
     },

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
-import { tickClock } from '@/stores/clockStore';
+import { TICK_INTERVAL_MS, tickClock } from '@/stores/clockStore';
 import { useDeviceStore } from '@/stores/deviceStore';
-
-const TICK_INTERVAL_MS = 1000;
 
 /** Runs the app's one clock tick while the app is in the foreground. */
 export function useClockTicker(): void {
