@@ -1,14 +1,70 @@
-import type { Coordinates } from '@bora/core';
-import { View } from 'react-native';
+import { decodePolyline, type Coordinates } from '@bora/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '@/constants/theme';
+import { useOrigin } from '@/hooks/origin/useOrigin';
+import { calculateBounds } from '@/services/map/camera';
+import { buildRoutePins } from '@/services/map/routePins';
+import {
+  buildRouteGeometry,
+  getNetworkGeometry,
+  listLinePoints,
+  type Ride,
+} from '@/services/map/trackGeometry';
+import { MapCanvas } from './MapCanvas';
+
+const MIN_VIEW_RADIUS_METERS = 150;
+/** Leaves room for a label beside the outermost station. */
+const SIDE_PADDING = 64;
 
 interface RouteMapProps {
-  rides: { directionId: string; fromStationId: string; toStationId: string }[];
+  rides: Ride[];
   walkPolylines: string[];
   from: Coordinates | null;
   to: Coordinates | null;
+  /** The height that a sheet or panel covers. */
   bottomInset: number;
 }
 
-export function RouteMap({ bottomInset }: RouteMapProps) {
-  return <View style={{ position: 'absolute', inset: 0, bottom: bottomInset }} />;
+/** Without rides the whole network is drawn, as context for the walks or on its own. */
+function buildScene(key: string, rides: Ride[], walkPolylines: string[]) {
+  const walks = walkPolylines.map(decodePolyline);
+  const geometry =
+    rides.length > 0 ? buildRouteGeometry(rides, walks) : { ...getNetworkGeometry(), walks };
+  const isWalkOnly = rides.length === 0 && walks.length > 0;
+  return { key, geometry, framedPoints: isWalkOnly ? walks.flat() : listLinePoints(geometry) };
+}
+
+/** Fills its parent and keeps the route in view above `bottomInset`. */
+export function RouteMap({ rides, walkPolylines, from, to, bottomInset }: RouteMapProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const origin = useOrigin();
+
+  // Live results pass new arrays for the same route, so the scene is cached by value.
+  const rideKeys = rides.map((ride) => [ride.directionId, ride.fromStationId, ride.toStationId]);
+  const sceneKey = JSON.stringify([rideKeys, walkPolylines]);
+  const [scene, setScene] = useState(() => buildScene(sceneKey, rides, walkPolylines));
+  if (scene.key !== sceneKey) setScene(buildScene(sceneKey, rides, walkPolylines));
+
+  const hasRoute = rides.length > 0 || walkPolylines.length > 0;
+  return (
+    <MapCanvas
+      label={t(hasRoute ? 'map.routeLabel' : 'map.networkLabel')}
+      geometry={scene.geometry}
+      pins={buildRoutePins({ from, to }, origin)}
+      bottomInset={bottomInset}
+      camera={{
+        key: `${scene.key}:${bottomInset}`,
+        bounds: calculateBounds(scene.framedPoints, MIN_VIEW_RADIUS_METERS),
+        padding: {
+          top: insets.top + spacing.xxxl,
+          bottom: bottomInset + spacing.xxl,
+          left: SIDE_PADDING,
+          right: SIDE_PADDING,
+        },
+      }}
+    />
+  );
 }

@@ -1,0 +1,93 @@
+import {
+  getLine,
+  sampleOpacity,
+  sampleTrackOffset,
+  type Direction,
+  type TrainMotion,
+} from '@bora/core';
+import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useState } from 'react';
+import { Icon } from '@/components/common/Icon';
+import { network } from '@/constants/network';
+import { corners } from '@/constants/theme';
+import { useTrainAnimation } from '@/hooks/map/useTrainAnimation';
+import { isTrainApproaching, type ApproachWindow } from '@/services/map/approachWindow';
+
+export const APPROACH_TRAIN_SIZE = { width: 34, height: 20 };
+/** The fraction of a segment over which a train fades at each end of its approach. */
+const FADE_OFFSET = 0.1;
+
+interface ApproachTrainsProps {
+  direction: Direction;
+  approach: ApproachWindow;
+}
+
+/** Fills a track whose ends are the first and last stations of `approach`. */
+export function ApproachTrains({ direction, approach }: ApproachTrainsProps) {
+  const [trackWidth, setTrackWidth] = useState(0);
+  const { motions, frameTimeMs } = useTrainAnimation((position) =>
+    isTrainApproaching(position, direction, approach),
+  );
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+    >
+      {motions.map((motion) => (
+        <ApproachTrain
+          key={motion.markerId}
+          motion={motion}
+          frameTimeMs={frameTimeMs}
+          approach={approach}
+          segmentWidth={trackWidth / (approach.stationIds.length - 1)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface ApproachTrainProps {
+  motion: TrainMotion;
+  frameTimeMs: SharedValue<number>;
+  approach: ApproachWindow;
+  segmentWidth: number;
+}
+
+function ApproachTrain({ motion, frameTimeMs, approach, segmentWidth }: ApproachTrainProps) {
+  const { trainId, lineId } = motion.position;
+  const { colour, textColour } = getLine(network, lineId);
+  const { startIndex, targetIndex } = approach;
+
+  const poseStyle = useAnimatedStyle(() => {
+    const nowMs = frameTimeMs.get();
+    const offset = sampleTrackOffset(motion, nowMs) - startIndex;
+    const overshoot = Math.max(-offset, offset - targetIndex);
+    return {
+      opacity:
+        sampleOpacity(motion, nowMs) * interpolate(overshoot, [0, FADE_OFFSET], [1, 0], 'clamp'),
+      transform: [{ translateX: offset * segmentWidth }],
+    };
+  });
+
+  return (
+    <Animated.View
+      testID={`approach-train-${trainId}`}
+      style={[styles.train, { backgroundColor: textColour }, poseStyle]}
+    >
+      <Icon name="subway" size={14} style={{ color: colour }} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  train: {
+    ...corners.pill,
+    ...APPROACH_TRAIN_SIZE,
+    position: 'absolute',
+    left: -APPROACH_TRAIN_SIZE.width / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
