@@ -24,7 +24,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useRoutesStore, type StoredRoute } from '@/stores/routesStore';
 
 /** Taller than the Trip tab's sheet, so that a route with one transfer needs no scrolling. */
-const SHEET_HEIGHT_RATIO = 0.7;
+const SHEET_HEIGHT_RATIO = 0.72;
 
 export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps<'RouteDetail'>) {
   const { t } = useTranslation();

@@ -1,12 +1,15 @@
 import { getLine, type Leg, type RideLeg } from '@bora/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { network } from '@/constants/network';
 import { corners, spacing, type Theme } from '@/constants/theme';
 import { useStyleSheet } from '@/hooks/useStyleSheet';
 import { formatDuration, roundToMinutes } from '@/utils/labels';
+
+/** On a narrower screen a ride drops its unit, so that a route with a transfer fits one row. */
+const MIN_WIDTH_FOR_UNITS = 360;
 
 /** A route's walks and rides in one wrapping row. */
 export function LegChips({ legs }: { legs: Leg[] }) {
@@ -40,6 +43,7 @@ function RideChip({ ride }: { ride: RideLeg }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(buildStyles);
   const { colour, textColour, shortName } = getLine(network, ride.lineId);
+  const hasUnit = useWindowDimensions().width >= MIN_WIDTH_FOR_UNITS;
   const textStyle = { color: textColour };
   return (
     <View style={[styles.chip, { backgroundColor: colour }]}>
@@ -47,7 +51,7 @@ function RideChip({ ride }: { ride: RideLeg }) {
         {shortName}
       </AppText>
       <AppText variant="caption" style={textStyle}>
-        {formatDuration(t, ride.seconds)}
+        {hasUnit ? formatDuration(t, ride.seconds) : roundToMinutes(ride.seconds)}
       </AppText>
       {ride.isDisrupted && <Icon name="warning" size={12} style={textStyle} />}
     </View>

@@ -11,6 +11,7 @@ import { joinDetails } from './routeLabels';
 import { TimelineRow } from './TimelineRow';
 
 const MIN_DISPLAYED_WAIT_SECONDS = 30;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface RouteTimelineProps {
   route: Route;
@@ -21,7 +22,8 @@ interface RouteTimelineProps {
 
 function formatWait(t: TFunction, seconds: number): string {
   if (seconds < MIN_DISPLAYED_WAIT_SECONDS) return '';
-  return t('trip.detail.wait', { duration: formatDuration(t, seconds) });
+  const text = t('trip.detail.wait', { duration: formatDuration(t, seconds) });
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 function formatWalk(t: TFunction, { walk }: WalkLeg): string {
@@ -37,8 +39,6 @@ export function RouteTimeline({ route, summary, fromLabel, toLabel }: RouteTimel
   const { t } = useTranslation();
   const { accessLeg, egressLeg, firstRide, leaveAtMs } = summary;
   const firstWaitSeconds = (firstRide.startMs - leaveAtMs) / 1000 - accessLeg.seconds;
-  const entranceName = accessLeg.walk.entranceName;
-  const exitName = egressLeg.walk.entranceName;
 
   return (
     <Card style={styles.card}>
@@ -47,9 +47,7 @@ export function RouteTimeline({ route, summary, fromLabel, toLabel }: RouteTimel
           <StepText
             text={joinDetails([formatWalk(t, accessLeg), formatWait(t, firstWaitSeconds)])}
           />
-          {entranceName ? (
-            <StepText text={t('trip.detail.entrance', { name: entranceName })} />
-          ) : null}
+          <EntranceText kind="entrance" leg={accessLeg} />
         </TimelineRow>
       )}
       {route.legs.map((leg, legIndex) => {
@@ -63,12 +61,8 @@ export function RouteTimeline({ route, summary, fromLabel, toLabel }: RouteTimel
       })}
       {egressLeg.seconds > 0 && (
         <TimelineRow timeMs={egressLeg.startMs} title={getStationName(egressLeg.fromId)}>
-          <StepText
-            text={joinDetails([
-              formatWalk(t, egressLeg),
-              exitName && t('trip.detail.exit', { name: exitName }),
-            ])}
-          />
+          <StepText text={formatWalk(t, egressLeg)} />
+          <EntranceText kind="exit" leg={egressLeg} />
         </TimelineRow>
       )}
       <TimelineRow timeMs={route.endMs} title={toLabel} />
@@ -80,6 +74,17 @@ function StepText({ text }: { text: string }) {
   return (
     <AppText variant="label" color="secondaryText">
       {text}
+    </AppText>
+  );
+}
+
+function EntranceText({ kind, leg }: { kind: 'entrance' | 'exit'; leg: WalkLeg }) {
+  const { t } = useTranslation();
+  const name = leg.walk.entranceName;
+  if (!name) return null;
+  return (
+    <AppText variant="caption" color="secondaryText">
+      {t(`trip.detail.${kind}`, { name })}
     </AppText>
   );
 }
