@@ -43,8 +43,6 @@ const buildStyles = ({ colors }: Theme) =>
       ...corners.card,
       borderBottomLeftRadius: 0,
       borderBottomRightRadius: 0,
-      borderBottomWidth: StyleSheet.hairlineWidth,
-      borderBottomColor: colors.border,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',

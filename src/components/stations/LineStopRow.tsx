@@ -37,7 +37,7 @@ export function LineStopRow({ lineId, stationId }: LineStopRowProps) {
         <View style={[styles.stop, { borderColor: colour }]} />
         <View style={[styles.segment, !isLast && { backgroundColor: colour }]} />
       </View>
-      <View style={[styles.content, !isFirst && styles.separator]}>
+      <View style={styles.content}>
         <View style={styles.title}>
           <AppText variant="bodyStrong" style={styles.name}>
             {station.name}
@@ -85,8 +85,9 @@ const buildStyles = ({ colors }: Theme) =>
       columnGap: spacing.sm,
       paddingVertical: spacing.sm,
       paddingEnd: spacing.lg,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.border,
     },
-    separator: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
     title: {
       minHeight: 38,
       flexShrink: 1,

@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
   },
   direction: {
     minHeight: 26,
+    alignSelf: 'flex-start',
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -52,8 +52,9 @@ export function WalkRow({ stationId, riderWalk }: WalkRowProps) {
 
 function formatTitle(t: TFunction, { kind, walk }: RiderWalk) {
   if (kind !== 'current' && kind !== 'staleOrigin') return { title: t(`stations.walk.${kind}`) };
+  const titleKey = walk.isApproximate ? 'approximate' : 'toPlatform';
   return {
-    title: t('stations.walk.toPlatform', { duration: formatWalkDuration(t, walk) }),
+    title: t(`stations.walk.${titleKey}`, { duration: formatWalkDuration(t, walk) }),
     spokenTitle: t('stations.walk.spoken', { duration: formatSpokenDuration(t, walk.seconds) }),
   };
 }
@@ -62,7 +63,7 @@ function formatHint(t: TFunction, { kind, walk }: RiderWalk): string | null {
   if (walk === null) return t(`stations.walk.${kind}Hint`);
   if (kind === 'staleOrigin') return t('stations.walk.staleOrigin');
   if (walk.entranceName) return t('stations.walk.entrance', { street: walk.entranceName });
-  return walk.isApproximate && kind === 'current' ? t('stations.walk.approximate') : null;
+  return walk.isApproximate && kind === 'current' ? t('stations.walk.approximateHint') : null;
 }
 
 const styles = StyleSheet.create({

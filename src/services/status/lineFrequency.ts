@@ -1,4 +1,5 @@
 import {
+  calculateMedian,
   getArrivalTimeMs,
   getHeadwaySeconds,
   getServiceWindow,
@@ -8,7 +9,6 @@ import {
 import { network } from '@/constants/network';
 import { selectPlatformArrivals, type PlatformIds } from '@/services/departures/visibleArrivals';
 import { getLineDirections } from '@/services/stations/lineDirections';
-import { calculateMedian } from '../../../core/src/collections/calculateMedian';
 
 export type LineFrequency =
   | { kind: 'measured' | 'scheduled'; headwaySeconds: number }
