@@ -29,7 +29,7 @@ export interface StationRoute extends WalkingRoute {
 }
 
 export interface Router {
-  /** Resolves to null when either point is off the street graph. */
+  /** Resolves to null when either point is off the street graph, or no streets connect them. */
   calculateWalkingRoute(from: Coordinates, to: Coordinates): Promise<WalkingRoute | null>;
   /**
    * Routes to the platform of each of `stations` in one bounded search.
