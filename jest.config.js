@@ -50,6 +50,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      // Global look-ups are slow in Jest's sandbox, and numeric tests make millions.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: APP_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
       transform: {
