@@ -1,4 +1,4 @@
-import type { RideTime } from '@bora/core';
+import { calculateMedian, type RideTime } from '@bora/core';
 import type { Platform } from '../operator/platformRow';
 import { isNextPlatform, type TrackedTrain } from './trackedTrain';
 
@@ -22,12 +22,6 @@ export function findRideSample(
   if (!from || !to || !isNextPlatform(from, to)) return undefined;
   if (from.arrivalMs <= train.trackedSinceMs || to.arrivalMs <= from.arrivalMs) return undefined;
   return { from, seconds: (to.arrivalMs - from.arrivalMs) / 1000, endMs: to.arrivalMs };
-}
-
-function calculateMedian(values: number[]): number {
-  const sortedValues = values.toSorted((left, right) => left - right);
-  const middleIndex = (values.length - 1) / 2;
-  return (sortedValues[Math.floor(middleIndex)]! + sortedValues[Math.ceil(middleIndex)]!) / 2;
 }
 
 function summarizeSamples(samples: RideSample[]): RideTime {
