@@ -5,9 +5,11 @@ const LIGHT_PAGE_COLOUR = '#F2EFE9';
 const DARK_PAGE_COLOUR = '#1C1C2E';
 const ACCENT_COLOUR = '#0A6CE8';
 
+const environment: Record<string, string | undefined> = process.env;
+
 /** `expo export` and native release builds set NODE_ENV; EAS Build names its profile. */
 function assertRelayUrlForRelease(): void {
-  const { NODE_ENV, EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_RELAY_URL = '' } = process.env;
+  const { NODE_ENV, EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_RELAY_URL = '' } = environment;
   const isRelease = NODE_ENV === 'production' || EAS_BUILD_PROFILE !== 'development';
   if (isRelease && !/^https?:\/\/\S+$/.test(EXPO_PUBLIC_RELAY_URL)) {
     throw new Error(
@@ -65,7 +67,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    googleServicesFile: environment.GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/android-foreground.png',

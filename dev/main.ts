@@ -32,7 +32,7 @@ async function runDevStack(): Promise<void> {
     stdio: 'inherit',
   });
 
-  // In a terminal Metro reads Ctrl-C as a key and exits, so every shutdown goes through its exit.
+  // Every shutdown goes through Metro's exit, so a Metro crash stops the other servers too.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void metro.stop());
   console.log(formatStackSummary({ ...backend, appUrl: metro.url, hostMode, streetDatasetPath }));
   process.exitCode = (await metro.exited) ?? 0;

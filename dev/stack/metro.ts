@@ -8,7 +8,7 @@ import type { HostMode } from './config';
 const REPOSITORY_DIRECTORY = path.join(__dirname, '../..');
 const STATUS_POLL_INTERVAL_MS = 250;
 
-/** Stops the Expo CLI from contacting Expo's servers and from downloading its debugger. */
+/** Runs the Expo CLI with no account, telemetry or download of its debugger. */
 export const OFFLINE_EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

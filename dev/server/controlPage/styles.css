@@ -93,7 +93,7 @@ select {
 
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, var(--column-width, 260px)), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, var(--column-width, 300px)), 1fr));
   gap: 16px;
 }
 

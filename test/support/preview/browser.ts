@@ -19,11 +19,12 @@ const CHROMIUM_ARGUMENTS = [
 ];
 
 function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const searchPath: string = process.env.PATH ?? '';
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    searchPath.split(path.delimiter).map((directory) => path.join(directory, name)),
   );
-  const chromiumPath = CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
+  const chromiumPath =
+    process.env.CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
   if (!chromiumPath) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH');
   return chromiumPath;
 }
