@@ -18,7 +18,7 @@ const DELETED_ITEMS = [
 export function DeleteDataScreen() {
   const { t } = useTranslation();
   return (
-    <ModalSheet title={t('settings.deleteData.title')}>
+    <ModalSheet title={t('settings.deleteData.title')} footer={<ConfirmationButtons />}>
       <AppText color="secondaryText">{t('settings.deleteData.warning')}</AppText>
       <GroupedList footnote={t('settings.deleteData.streetsNote')}>
         {DELETED_ITEMS.map(({ key, icon }) => (
@@ -29,7 +29,6 @@ export function DeleteDataScreen() {
           />
         ))}
       </GroupedList>
-      <ConfirmationButtons />
     </ModalSheet>
   );
 }

@@ -48,6 +48,9 @@ export async function submitAlert(
   saveUnconfirmedRequest({ alertId: request.id, sentAtMs, isInFlight: true });
   try {
     const { id, state } = await postAlert(relayClient, request);
+    if (request.installId !== useSettingsStore.getState().installId) {
+      throw new Error('installId was deleted while the request was in flight');
+    }
     const alert = { ...draft, id, state, createdAt: new Date(sentAtMs).toISOString() };
     saveAlert(alert);
     removeUnconfirmedRequest(id);

@@ -1,5 +1,5 @@
 import { fetchAlert, sendCancellation, sendDeletion } from '@/services/alerts/alertService';
-import { isAlertEnabled, type StoredAlert } from '@/services/alerts/storedAlert';
+import { isAlertEnabled, isAlertExpired, type StoredAlert } from '@/services/alerts/storedAlert';
 import type { RelayClient } from '@/services/relay/relayClient';
 import { getNowMs } from '@/services/relay/serverClock';
 import {
@@ -15,8 +15,10 @@ import {
 const MAX_REQUEST_TRANSIT_MS = 5 * 60 * 1000;
 
 async function refreshAlert(client: RelayClient, alert: StoredAlert): Promise<void> {
-  // An alert that the relay has lost is never delivered.
-  applyRelayAlert((await fetchAlert(client, alert.id)) ?? { ...alert, state: 'failed' });
+  const relayAlert = await fetchAlert(client, alert.id);
+  if (relayAlert) applyRelayAlert(relayAlert);
+  else if (isAlertExpired(alert, getNowMs())) removeAlert(alert.id);
+  else applyRelayAlert({ ...alert, state: 'failed' });
 }
 
 async function flushCancellation(client: RelayClient, alertId: string): Promise<void> {

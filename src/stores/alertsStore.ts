@@ -1,7 +1,7 @@
-import { DAY_MS, findDirection, isAlertActive, type LeaveAlert } from '@bora/core';
+import { findDirection, isAlertActive, type LeaveAlert } from '@bora/core';
 import { z } from 'zod';
 import { network } from '@/constants/network';
-import { storedAlertSchema, type StoredAlert } from '@/services/alerts/storedAlert';
+import { isAlertExpired, storedAlertSchema, type StoredAlert } from '@/services/alerts/storedAlert';
 import { createPersistedStore } from './createPersistedStore';
 
 const unconfirmedRequestSchema = z.object({
@@ -47,10 +47,10 @@ export function removeAlert(alertId: string): void {
   useAlertsStore.setState(({ alerts }) => ({ alerts: alerts.filter(({ id }) => id !== alertId) }));
 }
 
-/** The relay deletes its copy after the same 24 h. */
+/** Spares active alerts, so that a wrong device clock cannot lose one. */
 export function removeExpiredAlerts(nowMs: number): void {
-  for (const { id, leaveAt } of useAlertsStore.getState().alerts) {
-    if (nowMs - Date.parse(leaveAt) > DAY_MS) removeAlert(id);
+  for (const alert of useAlertsStore.getState().alerts) {
+    if (!isAlertActive(alert) && isAlertExpired(alert, nowMs)) removeAlert(alert.id);
   }
 }
 

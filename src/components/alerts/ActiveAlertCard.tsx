@@ -11,6 +11,7 @@ import { useAlertNavigation } from '@/hooks/alerts/useAlertNavigation';
 import type { StoredAlert } from '@/services/alerts/storedAlert';
 import { cancelAlert } from '@/stores/alertsStore';
 import { useDeviceStore } from '@/stores/deviceStore';
+import { getLineName } from '@/utils/labels';
 import { AlertCardSummary } from './AlertCardSummary';
 
 const PHASE_ICONS = { waiting: 'notifications', due: 'walk' } as const;
@@ -22,7 +23,8 @@ export function ActiveAlertCard({ alert }: { alert: StoredAlert }) {
   const { openAlert, openJourney, openNextTrain } = useAlertNavigation(alert);
   if (!state) return null;
 
-  const { colour, textColour } = getLine(network, getDirection(network, alert.directionId).lineId);
+  const { lineId } = getDirection(network, alert.directionId);
+  const { colour, textColour } = getLine(network, lineId);
   const textStyle = { color: textColour };
   const isDue = state.phase === 'due';
   const time = formatClockTime(Date.parse(alert.leaveAt));
@@ -35,7 +37,7 @@ export function ActiveAlertCard({ alert }: { alert: StoredAlert }) {
           size={16}
           style={textStyle}
         />
-        <AppText variant="labelStrong" style={[styles.headline, textStyle]}>
+        <AppText variant="labelStrong" style={[styles.text, textStyle]}>
           {t(`alerts.card.${state.headline}`)}
         </AppText>
         <Touchable
@@ -58,11 +60,13 @@ export function ActiveAlertCard({ alert }: { alert: StoredAlert }) {
         color={textColour}
         onPress={isDue || alert.routeId ? openJourney : openAlert}
       />
-      {!isDue && !isOnline && (
-        <AppText variant="label" style={[styles.note, textStyle]}>
-          {t('alerts.card.offline')}
-        </AppText>
+      {state.lineState !== 'normal' && (
+        <CardWarning
+          color={textColour}
+          text={t(`common.lineHeadlines.${state.lineState}`, { name: getLineName(t, lineId) })}
+        />
       )}
+      {!isDue && !isOnline && <CardWarning color={textColour} text={t('alerts.card.offline')} />}
       {isDue && (
         <Touchable
           aria-label={t('alerts.nextTrain')}
@@ -78,11 +82,22 @@ export function ActiveAlertCard({ alert }: { alert: StoredAlert }) {
   );
 }
 
+function CardWarning({ text, color }: { text: string; color: string }) {
+  return (
+    <View style={styles.warning}>
+      <Icon name="warning" size={16} style={{ color }} />
+      <AppText variant="label" style={[styles.text, { color }]}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { ...corners.panel, padding: spacing.lg, paddingTop: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  headline: { flex: 1 },
+  text: { flex: 1 },
   cancelButton: { alignItems: 'flex-end' },
-  note: { marginTop: spacing.md },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.md },
   nextTrainButton: { ...corners.pill, alignItems: 'center', marginTop: spacing.lg },
 });

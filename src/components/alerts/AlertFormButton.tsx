@@ -1,33 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/common/PillButton';
-import type { AlertSubmission } from '@/hooks/alerts/useAlertSubmission';
-import type { AlertSetupParams } from '@/navigation/routes';
-import type { AlertPlan } from '@/services/alerts/alertPlan';
-import type { TrainChoice } from '@/services/alerts/trainChoice';
-import { useDeviceStore } from '@/stores/deviceStore';
-
-interface AlertFormButtonProps {
-  params: AlertSetupParams;
-  plan: AlertPlan;
-  submission: AlertSubmission;
-  onChoiceChange: (choice: TrainChoice) => void;
-}
+import type { AlertForm } from '@/hooks/alerts/useAlertForm';
+import { createTimeChoice } from '@/services/alerts/trainChoice';
+import { getNowMs } from '@/services/relay/serverClock';
 
 /** "Set alert", or the step that resolves the plan's problem. */
-export function AlertFormButton({
-  params,
-  plan,
-  submission,
-  onChoiceChange,
-}: AlertFormButtonProps) {
+export function AlertFormButton({ form }: { form: AlertForm }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useDeviceStore((device) => device.isOnline);
+  const { params, plan, submission, changeChoice } = form;
   if (submission.isSending) return <PillButton isBusy label={t('alerts.setup.sending')} />;
 
   const setAlertProps = { icon: 'notifications', label: t('alerts.setup.setAlert') } as const;
-  if (!isOnline) return <PillButton {...setAlertProps} disabled />;
+  if (!form.isOnline || form.isLimitReached) return <PillButton {...setAlertProps} disabled />;
 
   switch (plan.kind) {
     case 'ready':
@@ -37,14 +23,21 @@ export function AlertFormButton({
       return (
         <PillButton
           label={t('alerts.setup.laterTrain')}
-          onPress={() => onChoiceChange({ kind: 'nextReachable' })}
+          onPress={() => changeChoice({ kind: 'nextReachable' })}
         />
       );
     case 'outsideServiceHours':
       return (
         <PillButton
           label={t('alerts.setup.firstTrain')}
-          onPress={() => onChoiceChange({ kind: 'time', timeMs: plan.firstTrainMs })}
+          onPress={() => changeChoice({ kind: 'time', timeMs: plan.firstTrainMs })}
+        />
+      );
+    case 'noTrains':
+      return (
+        <PillButton
+          label={t('alerts.setup.chooseTime')}
+          onPress={() => changeChoice(createTimeChoice(getNowMs()))}
         />
       );
     case 'noOrigin':

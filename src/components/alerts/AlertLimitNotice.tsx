@@ -1,13 +1,13 @@
-import { MAX_ACTIVE_ALERT_COUNT } from '@bora/core';
+import { isAlertActive, MAX_ACTIVE_ALERT_COUNT } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { GroupedList } from '@/components/common/GroupedList';
-import { PillButton } from '@/components/common/PillButton';
-import type { StoredAlert } from '@/services/alerts/storedAlert';
+import { useAlertsStore } from '@/stores/alertsStore';
 import { AlertRow } from './AlertRow';
 
-export function AlertLimitNotice({ activeAlerts }: { activeAlerts: StoredAlert[] }) {
+export function AlertLimitNotice() {
   const { t } = useTranslation();
+  const activeAlerts = useAlertsStore(({ alerts }) => alerts).filter(isAlertActive);
   return (
     <>
       <Banner
@@ -20,7 +20,6 @@ export function AlertLimitNotice({ activeAlerts }: { activeAlerts: StoredAlert[]
           <AlertRow key={alert.id} alert={alert} />
         ))}
       </GroupedList>
-      <PillButton disabled icon="notifications" label={t('alerts.setup.setAlert')} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { NotificationsOffBanner } from './NotificationsOffBanner';
 
 /** Renders nothing unless notifications were turned off while an alert is still to come. */
 export function RevokedPermissionBanner() {
-  const { isDenied } = useNotificationPermission();
+  const { isMissing } = useNotificationPermission();
   const hasEnabledAlert = useAlertsStore(({ alerts }) => alerts.some(isAlertEnabled));
-  return isDenied && hasEnabledAlert ? <NotificationsOffBanner /> : null;
+  return isMissing && hasEnabledAlert ? <NotificationsOffBanner /> : null;
 }

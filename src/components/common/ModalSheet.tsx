@@ -1,11 +1,13 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetScrollView,
   useBottomSheet,
   type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,33 +21,50 @@ interface ModalSheetProps {
   title: string;
   /** Content closes the sheet with `useBottomSheet().close()`. */
   children: ReactNode;
+  /** Stays above the home indicator while `children` scroll. */
+  footer?: ReactNode;
 }
 
+/** `footerComponent` takes no props of ours, and would remount if it were a closure. */
+const FooterContext = createContext<ReactNode>(null);
+
 /** The root of a screen in the navigator's sheet group. It fits its content and scrolls if taller. */
-export function ModalSheet({ title, children }: ModalSheetProps) {
+export function ModalSheet({ title, children, footer }: ModalSheetProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyleSheet(buildStyles);
+  const [footerHeight, setFooterHeight] = useState(0);
 
-  return (
-    <BottomSheet
-      accessible={false}
-      enablePanDownToClose
-      topInset={insets.top + spacing.sm}
-      animationConfigs={SHEET_SPRING}
-      backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
-      onClose={() => navigation.isFocused() && navigation.goBack()}
+  const footerView = (
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-          <SheetHeader title={title} />
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+      {footer}
+    </View>
+  );
+  return (
+    <FooterContext value={footerView}>
+      <BottomSheet
+        accessible={false}
+        enablePanDownToClose
+        topInset={insets.top + spacing.sm}
+        animationConfigs={SHEET_SPRING}
+        backdropComponent={SheetBackdrop}
+        footerComponent={SheetFooter}
+        backgroundStyle={styles.background}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={styles.handleIndicator}
+        onClose={() => navigation.isFocused() && navigation.goBack()}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: footerHeight }]}>
+            <SheetHeader title={title} />
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </FooterContext>
   );
 }
 
@@ -59,6 +78,10 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
       opacity={0.45}
     />
   );
+}
+
+function SheetFooter(props: BottomSheetFooterProps) {
+  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
 }
 
 function SheetHeader({ title }: { title: string }) {
@@ -85,6 +108,12 @@ const buildStyles = ({ colors }: Theme) =>
     handle: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
     handleIndicator: { width: 36, height: 5, opacity: 0.45, backgroundColor: colors.secondaryText },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+    footer: {
+      gap: spacing.md,
+      paddingTop: spacing.md,
+      paddingHorizontal: spacing.lg,
+      backgroundColor: colors.page,
+    },
     header: { flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.sm },
     title: { flex: 1 },
     closeCircle: {

@@ -16,7 +16,6 @@ function useAlertWalk({ stationId, walkOrigin }: AlertSetupParams): AlertPlanQue
   const origin = walkOrigin ?? (isOriginCurrent ? riderOrigin : null);
   const { walk, isPending } = useStationWalk(origin, stationId);
 
-  if (walkOrigin?.stationId === stationId) return { seconds: 0 };
   if (!origin) return isLocating ? 'locating' : 'noOrigin';
   return walk ?? (isPending ? 'locating' : 'tooFarToWalk');
 }

@@ -5,12 +5,10 @@ import type { AlertFailure } from '@/services/alerts/alertFailure';
 import type { AlertSchedule } from '@/services/alerts/alertPlan';
 import type { StoredAlert } from '@/services/alerts/storedAlert';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/haptics/hapticsService';
-import { retimeAlertRoute } from '@/stores/alertRoute';
 import { submitAlert, type AlertDraft } from '@/stores/alertSubmission';
-import { useAlertFeed } from './useAlertFeed';
 import { useNotificationPermission } from './useNotificationPermission';
 
-export interface AlertSubmission {
+interface AlertSubmission {
   isSending: boolean;
   isPermissionDenied: boolean;
   failure: AlertFailure | null;
@@ -37,7 +35,6 @@ export function useAlertSubmission(
   onCreated: (alert: StoredAlert) => void,
 ): AlertSubmission {
   const dependencies = useDependencies();
-  const feed = useAlertFeed();
   const { isDenied, requestPermission } = useNotificationPermission();
   const [isSending, setIsSending] = useState(false);
   const [failure, setFailure] = useState<AlertFailure | null>(null);
@@ -48,7 +45,6 @@ export function useAlertSubmission(
     const result = await submitAlert(dependencies, draft);
     if (result.status === 'created') {
       playSuccessHaptic();
-      retimeAlertRoute(result.alert, feed);
       onCreated(result.alert);
     } else {
       playErrorHaptic();

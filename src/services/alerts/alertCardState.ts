@@ -1,4 +1,4 @@
-import { createConditionsLookup, isAlertActive, type AlertFeed } from '@bora/core';
+import { createConditionsLookup, isAlertActive, type AlertFeed, type LineState } from '@bora/core';
 import { network } from '@/constants/network';
 import { isTomorrow, isWithinCountdownRange } from './alertTime';
 import { getTrainStop, type StoredAlert } from './storedAlert';
@@ -22,6 +22,7 @@ export interface AlertCardState {
   /** Introduces `endMs`. */
   headline: CardHeadline;
   arrivalMs: number;
+  lineState: LineState;
 }
 
 interface CardConditions {
@@ -44,23 +45,9 @@ function getWaitingHeadline(alert: StoredAlert, conditions: CardConditions): Car
   return isEstimate ? 'leaveAtAbout' : 'leaveAt';
 }
 
-/** The relay stops following the train when the alert fires, so the snapshot takes over. */
-function getDueState(alert: StoredAlert, conditions: CardConditions): AlertCardState | null {
-  const { feed, isFeedLive, nowMs } = conditions;
-  const stop = getTrainStop(alert);
-  const platformConditions = createConditionsLookup(network, feed, nowMs)(stop);
-  const liveTrain = findLiveTrain(stop, platformConditions);
-  const { arrivalMs } = liveTrain ?? stop;
-  if (arrivalMs < nowMs) return null;
-
-  const trainHeadline = isFeedLive && liveTrain && !liveTrain.isHeld ? 'trainIn' : 'trainAt';
-  return {
-    phase: 'due',
-    startMs: Date.parse(alert.leaveAt),
-    endMs: arrivalMs,
-    headline: platformConditions?.lineState === 'closed' ? 'lineClosed' : trainHeadline,
-    arrivalMs,
-  };
+function getDueHeadline(lineState: LineState, isTrainMoving: boolean): CardHeadline {
+  if (lineState === 'closed') return 'lineClosed';
+  return isTrainMoving ? 'trainIn' : 'trainAt';
 }
 
 /** Null when the alert has no card: it is cancelled or missed, or its train has gone. */
@@ -70,13 +57,29 @@ export function getAlertCardState(
 ): AlertCardState | null {
   if (alert.isCancelPending || alert.state === 'missed') return null;
 
+  const { feed, isFeedLive, nowMs } = conditions;
+  const stop = getTrainStop(alert);
+  const platformConditions = createConditionsLookup(network, feed, nowMs)(stop);
+  const lineState = platformConditions?.lineState ?? 'normal';
   const leaveAtMs = Date.parse(alert.leaveAt);
-  if (!isAlertActive(alert) || leaveAtMs <= conditions.nowMs) return getDueState(alert, conditions);
-  return {
-    phase: 'waiting',
-    startMs: Date.parse(alert.createdAt),
-    endMs: leaveAtMs,
-    headline: getWaitingHeadline(alert, conditions),
-    arrivalMs: getTrainStop(alert).arrivalMs,
-  };
+
+  if (isAlertActive(alert) && nowMs < leaveAtMs) {
+    return {
+      phase: 'waiting',
+      startMs: Date.parse(alert.createdAt),
+      endMs: leaveAtMs,
+      headline: getWaitingHeadline(alert, conditions),
+      arrivalMs: stop.arrivalMs,
+      lineState,
+    };
+  }
+
+  // The relay stops following the train when the alert fires, so the snapshot takes over.
+  const liveTrain = findLiveTrain(stop, platformConditions);
+  const { arrivalMs } = liveTrain ?? stop;
+  if (arrivalMs < nowMs) return null;
+
+  const isTrainMoving = isFeedLive && liveTrain !== undefined && !liveTrain.isHeld;
+  const headline = getDueHeadline(lineState, isTrainMoving);
+  return { phase: 'due', startMs: leaveAtMs, endMs: arrivalMs, headline, arrivalMs, lineState };
 }

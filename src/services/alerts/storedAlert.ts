@@ -1,5 +1,6 @@
 import {
   calculateTrainArrivalTime,
+  DAY_MS,
   isAlertActive,
   leaveAlertSchema,
   type AlertState,
@@ -32,6 +33,11 @@ export function getTrainStop(alert: StoredAlert): TrainStop {
 /** Active on the relay, and not cancelled by the rider. */
 export function isAlertEnabled(alert: StoredAlert): boolean {
   return isAlertActive(alert) && !alert.isCancelPending;
+}
+
+/** The relay deletes its copy after the same 24 h. */
+export function isAlertExpired(alert: StoredAlert, nowMs: number): boolean {
+  return nowMs - Date.parse(alert.leaveAt) > DAY_MS;
 }
 
 export function getAlertStatus(alert: StoredAlert): AlertStatus {

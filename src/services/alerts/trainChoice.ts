@@ -3,9 +3,8 @@ import {
   createConditionsLookup,
   findNextDeparture,
   getDirection,
+  getFreshArrivals,
   getServiceWindow,
-  isArrivalFresh,
-  isSnapshotFresh,
   type AlertFeed,
   type Departure,
   type LeadTime,
@@ -18,6 +17,7 @@ import { findLiveTrain, isSameTrainStop, type TrainStop } from './trainStop';
 
 /** The next reachable train leaves the rider at least this long to set the alert. */
 const SETUP_MARGIN_MS = 30_000;
+const HALF_HOUR_MS = 30 * 60 * 1000;
 
 export type TrainChoice =
   | { kind: 'departure'; trainId: string | null; arrivalMs: number }
@@ -45,9 +45,9 @@ export type TrainChoiceProblem =
 
 type TrainChoiceResult = { kind: 'found'; train: ChosenTrain } | TrainChoiceProblem;
 
-export function getFreshArrivals(snapshot: AlertFeed['arrivals'], nowMs: number) {
-  if (!isSnapshotFresh(snapshot, nowMs)) return [];
-  return snapshot.arrivals.filter((arrival) => isArrivalFresh(arrival, nowMs));
+/** The time field's initial value: the first half hour that is at least 30 min away. */
+export function createTimeChoice(nowMs: number): TrainChoice {
+  return { kind: 'time', timeMs: (Math.ceil(nowMs / HALF_HOUR_MS) + 1) * HALF_HOUR_MS };
 }
 
 function followDeparture(stop: TrainStop, conditions: PlatformConditions): ChosenTrain {
