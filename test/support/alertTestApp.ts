@@ -1,0 +1,35 @@
+import type { StoredAlert } from '@/services/alerts/storedAlert';
+import { saveAlert, useAlertsStore } from '@/stores/alertsStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+import { addFakeAlertRoutes, type AlertRow } from '../fakes/fakeAlertRoutes';
+import { buildArrival } from './builders';
+import { buildStoredAlert } from './storedAlertBuilder';
+import { createTestApp, pressControl } from './testApp';
+
+export const getStoredAlerts = () => useAlertsStore.getState().alerts;
+
+/** A test app whose relay takes alerts, with train 21C due at Alameda in 900 s (08:17). */
+export function createAlertTestApp() {
+  const app = createTestApp();
+  const alertTable = addFakeAlertRoutes(app.relay);
+  app.relay.feed.arrivals = [buildArrival({ etaSeconds: 900 })];
+
+  return {
+    ...app,
+    alertTable,
+
+    /** Stores an alert on both sides, and returns the relay's row. */
+    addAlert(overrides: Partial<StoredAlert> = {}): AlertRow {
+      const alert = buildStoredAlert(overrides);
+      const row = { ...alert, installId: useSettingsStore.getState().installId };
+      saveAlert(alert);
+      alertTable.rows.push(row);
+      return row;
+    },
+
+    async openAlertSetup(buttonName: string | RegExp = /^Leave-now alert, .* Cais do Sodré/) {
+      await app.launch('bora://station/AM');
+      await pressControl(buttonName);
+    },
+  };
+}
