@@ -1,0 +1,101 @@
+import { formatClockTime, getArrivalTimeMs } from '@bora/core';
+import { buildAlert, pressButton, seedAlerts, waitForText } from '../alertSteps';
+import type { AppSession, Scene } from '../scene';
+
+const destination = 'Cais do Sodré';
+
+async function openSetup(app: AppSession, trainIndex = 2): Promise<void> {
+  await app.openApp('/station/AM');
+  const time = formatClockTime(getArrivalTimeMs(app.listArrivals('AM', 'C-CS')[trainIndex]!));
+  await pressButton(app, app.translate('stations.train.alertButton', { time, destination }));
+}
+
+async function openLaterTrain(app: AppSession, clockTime?: string): Promise<void> {
+  await app.openApp('/station/AM');
+  await pressButton(app, app.translate('stations.laterTrainTo', { destination }));
+  if (clockTime === undefined) return;
+  await app.page.getByRole('radio', { name: app.translate('alerts.setup.chooseTime') }).click();
+  await app.page.getByLabel(app.translate('alerts.setup.trainTime')).fill(clockTime);
+  await app.page.getByLabel(app.translate('alerts.setup.trainTime')).blur();
+}
+
+async function submitAlert(app: AppSession, expectedText: string): Promise<void> {
+  await openSetup(app);
+  await pressButton(app, app.translate('alerts.setup.setAlert'));
+  await waitForText(app, expectedText);
+}
+
+export const scenes: Scene[] = [
+  { name: 'alert-setup-ready', isMain: true, setUp: openSetup },
+  { name: 'alert-setup-unreachable', setUp: (app) => openSetup(app, 0) },
+  { name: 'alert-setup-no-origin', location: { access: 'denied' }, setUp: openSetup },
+  { name: 'alert-setup-later-train', setUp: openLaterTrain },
+  { name: 'alert-setup-chosen-time', isMain: true, setUp: (app) => openLaterTrain(app, '07:30') },
+  { name: 'alert-setup-outside-service', setUp: (app) => openLaterTrain(app, '04:00') },
+  {
+    name: 'alert-setup-line-closed',
+    async setUp(app) {
+      await openLaterTrain(app);
+      await app.sendCommand({ type: 'setLineState', lineId: 'C', state: 'closed' });
+      await waitForText(app, app.translate('alerts.problems.noTrains.title'));
+    },
+  },
+  {
+    name: 'alert-setup-limit',
+    async setUp(app) {
+      const directionIds = ['C-TE', 'D-AP', 'D-SS'];
+      await seedAlerts(
+        app,
+        directionIds.map((directionId) => buildAlert(app, { directionId })),
+      );
+      await openSetup(app);
+    },
+  },
+  {
+    name: 'alert-setup-permission-denied',
+    localStorage: { 'preview.notifications': JSON.stringify({ permission: 'denied' }) },
+    setUp: (app) => submitAlert(app, app.translate('alerts.permission.title')),
+  },
+  {
+    name: 'alert-setup-sending',
+    async setUp(app) {
+      await app.stubRelay('/alerts', 'pending');
+      await submitAlert(app, app.translate('alerts.setup.sending'));
+    },
+  },
+  {
+    name: 'alert-setup-relay-error',
+    async setUp(app) {
+      await app.stubRelay('/alerts', 'aborted');
+      await submitAlert(app, app.translate('alerts.failures.title'));
+    },
+  },
+  {
+    name: 'alert-setup-offline',
+    async setUp(app) {
+      await openSetup(app);
+      await app.setOffline(true);
+      await waitForText(app, app.translate('alerts.offline.message'));
+    },
+  },
+  {
+    name: 'alert-setup-set',
+    isMain: true,
+    setUp: (app) => submitAlert(app, app.translate('alerts.cancelAlert')),
+  },
+  {
+    name: 'alert-setup-origin',
+    stores: {
+      places: {
+        home: { label: 'Rua Morais Soares 40', lat: 38.7329, lon: -9.1283 },
+        work: { label: 'Avenida da Liberdade 110', lat: 38.7196, lon: -9.1443 },
+        recentPlaces: [],
+      },
+    },
+    async setUp(app) {
+      await openSetup(app);
+      await pressButton(app, app.translate('alerts.setup.walkingFrom'));
+      await waitForText(app, app.translate('alerts.origin.footnote'));
+    },
+  },
+];
