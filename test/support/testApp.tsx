@@ -3,7 +3,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, useColorScheme } from 'react-native';
+import { create } from 'zustand';
 import { App } from '@/App';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { PERSISTED_STORES } from '@/stores/localData';
@@ -66,6 +67,9 @@ export function createTestApp() {
     return { remove: () => appStateListeners.delete(listener) };
   });
 
+  const useSystemColorScheme = create<'light' | 'dark'>(() => 'light');
+  jest.mocked(useColorScheme).mockImplementation(useSystemColorScheme);
+
   const relay = createFakeRelay();
   const location = createFakeLocationSource();
   const streets = createFakeStreets();
@@ -104,6 +108,18 @@ export function createTestApp() {
       relay.isReachable = isConnected;
       const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
       act(() => listener({ isConnected } as any));
+      await advanceTime();
+    },
+
+    async openTab(name: string) {
+      // React Navigation gives tabs the role `button` on iOS and `tab` on Android.
+      const tabs = screen.getAllByRole(/button|tab/, { name: new RegExp(`^${name}(, tab.*)?$`) });
+      fireEvent.press(tabs.at(-1));
+      await advanceTime();
+    },
+
+    async setSystemColorScheme(scheme: 'light' | 'dark') {
+      act(() => useSystemColorScheme.setState(scheme));
       await advanceTime();
     },
 
