@@ -78,6 +78,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withAndroidAccentColour',
     './plugins/withAndroidPrivacy',
+    './plugins/withIosSourceMap',
     './plugins/withNativeStrings',
     '@maplibre/maplibre-react-native',
     ['expo-localization', { supportedLocales: ['en', 'pt-PT'] }],

@@ -23,30 +23,19 @@ function findFile(directory: string, suffix: string): string {
   return path.join(directory, filePath);
 }
 
-function runExport(platform: string, outputDirectory: string, extraFlags: string[] = []): void {
-  const flags = ['--platform', platform, '--output-dir', outputDirectory, ...extraFlags];
+/** Exports the production entry as store builds ship it: with a separate source map. */
+export function exportBundle(platform: string): ExportedBundle {
+  const outputDirectory = `build/bundles/${platform}`;
+  const flags = ['--platform', platform, '--output-dir', outputDirectory, '--source-maps'];
   mkdirSync(EXPORT_ENVIRONMENT.TMPDIR, { recursive: true });
   execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', ...flags], {
     stdio: 'inherit',
     env: { ...process.env, ...EXPORT_ENVIRONMENT },
   });
-}
 
-/** Exports with no source map: Hermes then keeps its debug information, which is the worst case. */
-function measureBytecodeBytes(platform: string): number {
-  const outputDirectory = `build/bundles/${platform}`;
-  runExport(platform, outputDirectory);
-  return statSync(findFile(outputDirectory, '.hbc')).size;
-}
-
-function listSourcePaths(platform: string): string[] {
-  const outputDirectory = `build/bundles/${platform}-sources`;
-  runExport(platform, outputDirectory, ['--no-bytecode', '--source-maps']);
-  const sourceMapJson = readFileSync(findFile(outputDirectory, '.js.map'), 'utf8');
-  return sourceMapSchema.parse(JSON.parse(sourceMapJson)).sources;
-}
-
-/** Exports the production entry to build/bundles. */
-export function exportBundle(platform: string): ExportedBundle {
-  return { bytecodeBytes: measureBytecodeBytes(platform), sourcePaths: listSourcePaths(platform) };
+  const sourceMapJson = readFileSync(findFile(outputDirectory, '.hbc.map'), 'utf8');
+  return {
+    bytecodeBytes: statSync(findFile(outputDirectory, '.hbc')).size,
+    sourcePaths: sourceMapSchema.parse(JSON.parse(sourceMapJson)).sources,
+  };
 }

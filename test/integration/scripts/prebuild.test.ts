@@ -64,6 +64,12 @@ describe('the iOS project', () => {
     expect(readIosFile('Info.plist')).not.toContain('UIBackgroundModes');
   });
 
+  it('moves debug information out of the release bytecode', () => {
+    expect(readIosFile('../Bora.xcodeproj/project.pbxproj')).toMatch(
+      /SOURCEMAP_FILE = [^}]+};\s*name = Release;/,
+    );
+  });
+
   it('declares no tracking', () => {
     expect(readIosFile('PrivacyInfo.xcprivacy')).toMatch(/NSPrivacyTracking<\/key>\s*<false\/>/);
   });
@@ -105,6 +111,10 @@ describe('the Android project', () => {
     expect(readAndroidFile('AndroidManifest.xml')).toContain(
       'READ_EXTERNAL_STORAGE" tools:node="remove"',
     );
+  });
+
+  it('keeps the default Hermes flags, which move debug information out of the bytecode', () => {
+    expect(readAndroidFile('../../build.gradle')).not.toMatch(/^\s*hermesFlags/m);
   });
 
   it('allows no backup', () => {
