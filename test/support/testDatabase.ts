@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Client } from 'pg';
-import { migrateDatabase } from '../../relay/src/database';
+import { migrateDatabase, type Queryable } from '../../relay/src/database';
+import { waitUntil } from './waitUntil';
 
 const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/bora';
 
@@ -32,4 +33,11 @@ export async function createTestDatabase({ isMigrated = true } = {}): Promise<Te
   await runServerCommand(`CREATE DATABASE ${databaseName}`);
   if (isMigrated) await migrateDatabase(url);
   return { url, drop: () => runServerCommand(`DROP DATABASE ${databaseName} WITH (FORCE)`) };
+}
+
+/** Resolves to the backend process id of a query that waits for a lock. */
+export function waitForBlockedQuery(database: Queryable): Promise<number> {
+  const sql = `SELECT pid FROM pg_stat_activity
+               WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return waitUntil(async () => (await database.query<{ pid: number }>(sql)).rows[0]?.pid);
 }

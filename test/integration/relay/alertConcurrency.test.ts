@@ -3,6 +3,7 @@ import { buildAlertRequest } from '../../support/alertBuilders';
 import { setUpAlertCluster } from '../../support/alertCluster';
 import { formatTestTime } from '../../support/builders';
 import { startDatabaseProxy } from '../../support/databaseProxy';
+import { waitForBlockedQuery } from '../../support/testDatabase';
 import { waitUntil } from '../../support/waitUntil';
 
 const DELIVERED = { status: 'delivered' } as const;
@@ -13,11 +14,6 @@ const startTwoReplicas = () => Promise.all([cluster.startReplica(), cluster.star
 
 function runConcurrently<Result>(count: number, operation: (index: number) => Promise<Result>) {
   return Promise.all(Array.from({ length: count }, (_, index) => operation(index)));
-}
-
-function waitForBlockedQuery() {
-  const sql = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  return waitUntil(async () => (await cluster.getPool().query(sql)).rowCount);
 }
 
 describe('two replicas', () => {
@@ -74,7 +70,7 @@ describe('a cancel during delivery', () => {
     await cluster.waitForDeliveries(1);
 
     const pendingReply = replica.cancelAlert(id);
-    await waitForBlockedQuery();
+    await waitForBlockedQuery(cluster.getPool());
     resolveDeliveries(result);
 
     expect((await pendingReply).json().state).toBe(expectedState);

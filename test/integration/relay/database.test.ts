@@ -1,3 +1,4 @@
+import { PG_MIGRATE_LOCK_ID } from 'node-pg-migrate';
 import type { Pool } from 'pg';
 import {
   checkDatabase,
@@ -5,7 +6,11 @@ import {
   migrateDatabase,
   runTransaction,
 } from '../../../relay/src/database';
-import { createTestDatabase, type TestDatabase } from '../../support/testDatabase';
+import {
+  createTestDatabase,
+  waitForBlockedQuery,
+  type TestDatabase,
+} from '../../support/testDatabase';
 
 let database: TestDatabase;
 let pool: Pool;
@@ -27,6 +32,15 @@ describe('migrateDatabase', () => {
       'SELECT name FROM pgmigrations GROUP BY 1 HAVING count(*) > 1',
     );
     expect(rows).toEqual([]);
+  });
+
+  it('rejects when the connection is lost', async () => {
+    await runTransaction(pool, async (client) => {
+      await client.query('SELECT pg_advisory_xact_lock($1)', [PG_MIGRATE_LOCK_ID]);
+      const rejection = expect(migrateDatabase(database.url)).rejects.toThrow('terminating');
+      await client.query('SELECT pg_terminate_backend($1)', [await waitForBlockedQuery(pool)]);
+      await rejection;
+    });
   });
 
   it('creates an alerts table with ten columns and no more', async () => {
