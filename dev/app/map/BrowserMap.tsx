@@ -65,6 +65,8 @@ export function BrowserMap({
     // `load` never fires when tiles fail.
     map.on('style.load', () => void handleStyleLoad(map));
     map.on('click', (event) => void handleClick(event));
+    // A failed tile is an expected state; any other error is a defect.
+    map.on('error', (event) => ('sourceId' in event ? console.warn : console.error)(event.error));
     mapRef.current = map;
     return () => {
       mapRef.current = null;

@@ -1,10 +1,22 @@
 import type { FeatureCollection } from 'geojson';
 import type { GeoJSONSource, LayerSpecification, Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect } from 'react';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import type { DerivedValue } from 'react-native-reanimated';
 import { getSlotLayerId } from '@/services/map/baseStyle';
 import type { MapOverlay } from '@/services/map/mapDependencies';
 import { NO_FEATURES } from '@/services/map/overlayFeatures';
+
+/** Returns the function that stops it. */
+function streamFrames(source: GeoJSONSource, data: DerivedValue<string>): () => void {
+  let drawnJson = '';
+  let frameId = requestAnimationFrame(function drawFrame() {
+    const json = data.get();
+    if (json !== drawnJson) source.setData(JSON.parse(json) as FeatureCollection);
+    drawnJson = json;
+    frameId = requestAnimationFrame(drawFrame);
+  });
+  return () => cancelAnimationFrame(frameId);
+}
 
 /** Keeps one overlay on a map whose style has loaded. The next style discards it. */
 export function BrowserOverlay({ map, id, data, layers }: MapOverlay & { map: MapLibreMap }) {
@@ -16,15 +28,12 @@ export function BrowserOverlay({ map, id, data, layers }: MapOverlay & { map: Ma
     }
   }, [map, id, layers]);
 
-  // In a browser, worklets run on the main thread and can call the map.
-  useAnimatedReaction(
-    () => ('features' in data ? JSON.stringify(data) : data.get()),
-    (json, previousJson) => {
-      if (json === previousJson) return;
-      map.getSource<GeoJSONSource>(id)?.setData(JSON.parse(json) as FeatureCollection);
-    },
-    [map, id, data],
-  );
+  useEffect(() => {
+    const source = map.getSource<GeoJSONSource>(id)!;
+    if (!('features' in data)) return streamFrames(source, data);
+    source.setData(data);
+    return undefined;
+  }, [map, id, data]);
 
   return null;
 }

@@ -53,7 +53,7 @@ async function disruptLines(app: AppSession): Promise<void> {
 
 async function openWalk(app: AppSession): Promise<void> {
   await app.openApp('/station/AM');
-  await pressButton(app, new RegExp(app.translate('stations.walk.toPlatform', { duration: '.*' })));
+  await pressButton(app, new RegExp(app.translate('stations.walk.spoken', { duration: '.*' })));
   await app.page.getByText(app.translate('map.walk.title', { station: 'Alameda' })).waitFor();
 }
 

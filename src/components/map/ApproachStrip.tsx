@@ -6,10 +6,9 @@ import { corners, spacing } from '@/constants/theme';
 import { useSnapshotPolling } from '@/hooks/feed/useSnapshot';
 import { selectApproachWindow } from '@/services/map/approachWindow';
 import { getStationName } from '@/utils/labels';
-import { ApproachTrains, APPROACH_TRAIN_SIZE } from './ApproachTrains';
+import { ApproachTrains, APPROACH_TRAIN_SIZE, TARGET_RING_SIZE } from './ApproachTrains';
 
 const DOT_SIZE = 8;
-const RING_SIZE = 16;
 
 interface ApproachStripProps {
   stationId: string;
@@ -31,7 +30,13 @@ export function ApproachStrip({ stationId, directionId }: ApproachStripProps) {
   return (
     <View aria-hidden style={styles.strip}>
       <View style={styles.track}>
-        <View style={[styles.rail, { backgroundColor: textColour }]} />
+        <View
+          style={[
+            styles.rail,
+            approach.targetIndex === lastIndex && styles.endingRail,
+            { backgroundColor: textColour },
+          ]}
+        />
         {approach.stationIds.map((id) => (
           <View
             key={id}
@@ -86,8 +91,9 @@ const styles = StyleSheet.create({
     height: 3,
     opacity: 0.4,
   },
+  endingRail: { right: 0 },
   dot: createMarkStyle(DOT_SIZE, DOT_SIZE / 2),
-  ring: createMarkStyle(RING_SIZE, 3),
+  ring: createMarkStyle(TARGET_RING_SIZE, 3),
   names: { flexDirection: 'row' },
   name: { flex: 5, fontSize: 11, lineHeight: 13, textAlign: 'center' },
   firstName: { flex: 4, textAlign: 'left' },

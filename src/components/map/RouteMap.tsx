@@ -8,6 +8,7 @@ import { calculateBounds } from '@/services/map/camera';
 import { buildRoutePins } from '@/services/map/routePins';
 import {
   buildRouteGeometry,
+  buildWalkGeometry,
   getNetworkGeometry,
   listLinePoints,
   type Ride,
@@ -27,13 +28,13 @@ interface RouteMapProps {
   bottomInset: number;
 }
 
-/** Without rides the whole network is drawn, as context for the walks or on its own. */
 function buildScene(key: string, rides: Ride[], walkPolylines: string[]) {
-  const walks = walkPolylines.map(decodePolyline);
-  const geometry =
-    rides.length > 0 ? buildRouteGeometry(rides, walks) : { ...getNetworkGeometry(), walks };
-  const isWalkOnly = rides.length === 0 && walks.length > 0;
-  return { key, geometry, framedPoints: isWalkOnly ? walks.flat() : listLinePoints(geometry) };
+  const walks = walkPolylines.map(decodePolyline).filter((points) => points.length > 0);
+  if (rides.length === 0 && walks.length > 0) {
+    return { key, geometry: buildWalkGeometry(walks), framedPoints: walks.flat() };
+  }
+  const geometry = rides.length > 0 ? buildRouteGeometry(rides, walks) : getNetworkGeometry();
+  return { key, geometry, framedPoints: listLinePoints(geometry) };
 }
 
 /** Fills its parent and keeps the route in view above `bottomInset`. */

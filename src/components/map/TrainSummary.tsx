@@ -2,7 +2,7 @@ import { getLine, type TrainPosition } from '@bora/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
@@ -16,6 +16,9 @@ import {
   getTrainTime,
 } from '@/services/map/trainSummary';
 import { formatLineTitle } from '@/utils/labels';
+
+/** On a narrower window the text needs the icon's space. */
+const MIN_ICON_WINDOW_WIDTH = 350;
 
 const TIME_TEXT_PROPS = {
   countdown: { variant: 'countdownSm', color: 'text' },
@@ -31,6 +34,7 @@ interface TrainSummaryProps {
 export const TrainSummary = memo(function TrainSummary({ position }: TrainSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const { colour, textColour } = getLine(network, position.lineId);
   const nextStop = useClockValue((nowMs) => formatNextStop(t, position, nowMs));
   const spokenLabel = useClockValue((nowMs) => formatSpokenTrain(t, position, nowMs));
@@ -42,9 +46,11 @@ export const TrainSummary = memo(function TrainSummary({ position }: TrainSummar
       onPress={() => navigation.navigate('StationDetail', { stationId: position.toStationId })}
       style={styles.row}
     >
-      <View style={[styles.circle, { backgroundColor: colour }]}>
-        <Icon name="subway" size={22} style={{ color: textColour }} />
-      </View>
+      {width / fontScale >= MIN_ICON_WINDOW_WIDTH && (
+        <View style={[styles.circle, { backgroundColor: colour }]}>
+          <Icon name="subway" size={22} style={{ color: textColour }} />
+        </View>
+      )}
       <View style={styles.content}>
         <View style={styles.texts}>
           <AppText variant="bodyStrong">

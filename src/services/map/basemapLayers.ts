@@ -16,7 +16,7 @@ const AREAS = [
 
 const ROADS = [
   { id: 'paths', minzoom: 14.5, width: interpolateByZoom([14.5, 0.5], [18, 3]) },
-  { id: 'minorRoads', minzoom: 12, width: interpolateByZoom([12, 0.4], [14, 1.6], [18, 14]) },
+  { id: 'minorRoads', minzoom: 12, width: interpolateByZoom([12, 0.6], [14, 2], [18, 14]) },
   { id: 'majorRoads', minzoom: 0, width: interpolateByZoom([10, 0.6], [14, 3.5], [18, 22]) },
 ] as const;
 
@@ -39,5 +39,17 @@ export function buildBasemapLayers(schema: BasemapSchema, colors: MapColors): La
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: { 'line-color': colors.road, 'line-width': width },
   }));
-  return [...areaLayers, ...roadLayers];
+  const casingLayers = ROADS.map(({ id, minzoom, width }): LayerSpecification => ({
+    id: `${id}-casing`,
+    type: 'line',
+    source: 'basemap',
+    ...schema[id],
+    minzoom,
+    paint: {
+      'line-color': colors.roadCasing,
+      'line-gap-width': width,
+      'line-width': interpolateByZoom([11, 0.3], [16, 0.8]),
+    },
+  }));
+  return [...areaLayers, ...casingLayers, ...roadLayers];
 }

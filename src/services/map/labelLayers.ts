@@ -6,7 +6,7 @@ export const REGULAR_FONTS = ['Roboto Medium', 'Arial Unicode MS Regular'];
 export const BOLD_FONTS = ['Roboto Bold', 'Arial Unicode MS Bold'];
 
 export const LABEL_FONT_SIZE = 12;
-export const LABEL_OFFSET_POINTS = 11;
+export const LABEL_OFFSET_POINTS = 12;
 /** Below this zoom only major stations are labelled. */
 export const DETAIL_MIN_ZOOM = 11.8;
 

@@ -72,26 +72,37 @@ function placeLabelsAtScale(stations: MapStation[], tracks: Coordinates[], meter
   }
 
   const obstacles: Obstacles = { trackPoints: tracks.map(projectToScreen), labelBoxes: [] };
-  return stations.map(({ id, name, lat, lon, isMajor }): StationLabel => {
+  return stations.map(({ id: stationId, name, lat, lon, isMajor }) => {
     const textLines = name.length > MAX_SINGLE_LINE_LENGTH ? wrapText(name) : [name];
-    const { anchor, box } = selectPlacement(projectToScreen({ lat, lon }), textLines, obstacles);
+    const { anchor, box, cost } = selectPlacement(
+      projectToScreen({ lat, lon }),
+      textLines,
+      obstacles,
+    );
     obstacles.labelBoxes.push(box);
-    const text = textLines.join('\n');
-    const group = isMajor ? 'major' : 'minor';
-    return { stationId: id, lat, lon, text, anchor, textAlign: getTextAlign(anchor), group };
+    const label: StationLabel = {
+      stationId,
+      lat,
+      lon,
+      anchor,
+      text: textLines.join('\n'),
+      textAlign: getTextAlign(anchor),
+      group: isMajor ? 'major' : 'minor',
+    };
+    return { label, isClear: cost === 0 };
   });
 }
 
 /**
  * MapLibre keeps labels off each other but not off lines, so each label is given the side of its
- * station where it covers the fewest points of `tracks`.
+ * station where it covers the fewest points of `tracks`. The overview omits any that covers one.
  */
 export function placeStationLabels(stations: MapStation[], tracks: Coordinates[]): StationLabel[] {
   const majorStations = stations.filter((station) => station.isMajor);
-  const minorStations = stations.filter((station) => !station.isMajor);
-  const overviewLabels = placeLabelsAtScale(majorStations, tracks, OVERVIEW_METERS_PER_POINT);
-  return [
-    ...overviewLabels.map((label) => ({ ...label, group: 'overview' as const })),
-    ...placeLabelsAtScale([...majorStations, ...minorStations], tracks, DETAIL_METERS_PER_POINT),
-  ];
+  const orderedStations = [...majorStations, ...stations.filter((station) => !station.isMajor)];
+  const overviewLabels = placeLabelsAtScale(majorStations, tracks, OVERVIEW_METERS_PER_POINT)
+    .filter(({ isClear }) => isClear)
+    .map(({ label }) => ({ ...label, group: 'overview' as const }));
+  const detailPlacements = placeLabelsAtScale(orderedStations, tracks, DETAIL_METERS_PER_POINT);
+  return [...overviewLabels, ...detailPlacements.map(({ label }) => label)];
 }

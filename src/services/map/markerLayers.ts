@@ -79,7 +79,7 @@ export function buildTrainLayers(
         ...MARKER_LAYOUT,
         'icon-image': ['get', 'lineId'],
         'icon-size': interpolateByZoom(
-          [10, 0.55 * ICON_SIZE],
+          [10, 0.48 * ICON_SIZE],
           [13, ICON_SIZE],
           [16, 1.25 * ICON_SIZE],
         ),

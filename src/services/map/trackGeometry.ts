@@ -102,6 +102,11 @@ export function getNetworkGeometry(): MapGeometry {
   }));
 }
 
+/** The whole network as context, with its labels moved clear of the walks. */
+export function buildWalkGeometry(walks: Coordinates[][]): MapGeometry {
+  return addLabels({ ...getNetworkGeometry(), walks });
+}
+
 /** Only what a trip uses, with the stations where the rider boards or alights emphasized. */
 export function buildRouteGeometry(rides: Ride[], walks: Coordinates[][]): MapGeometry {
   const tracks = rides.map(buildTrack);

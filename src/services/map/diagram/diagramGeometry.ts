@@ -38,6 +38,12 @@ function buildSegments({ stationIds }: Direction): PlanarPoint[][] {
   });
 }
 
+function buildLinePoints(lineId: string): PlanarPoint[] {
+  return buildSegments(getLineDirection(lineId)).flatMap((points, index) =>
+    index === 0 ? points : points.slice(1),
+  );
+}
+
 function buildStation(networkStation: Station): DiagramStation {
   const station = classifyStation(networkStation);
   const { x, y, anchor, isWrapped } = STATION_LAYOUTS[station.id]!;
@@ -54,7 +60,7 @@ export function buildDiagramGeometry(): DiagramGeometry {
   return {
     lines: network.lines.map(({ id }) => ({
       lineId: id,
-      points: buildSegments(getLineDirection(id)).flat(),
+      points: buildLinePoints(id),
     })),
     stations: network.stations.map(buildStation),
     paths: Object.fromEntries(
