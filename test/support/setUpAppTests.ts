@@ -28,3 +28,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createMeasure(120),
   };
 });
+
+// The test renderer has no native view tags, which the bottom sheet reports on every mount.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") logWarning(message, ...details);
+};

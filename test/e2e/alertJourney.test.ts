@@ -1,0 +1,54 @@
+import { formatClockTime, getArrivalTimeMs } from '@bora/core';
+import {
+  APP_LOAD_TIMEOUT_MS,
+  startPreview,
+  type AppSession,
+  type Preview,
+} from '../support/preview';
+import { waitUntil } from '../support/waitUntil';
+
+const DELAY_SECONDS = 120;
+
+let preview: Preview;
+let app: AppSession;
+
+jest.setTimeout(APP_LOAD_TIMEOUT_MS);
+
+beforeAll(async () => {
+  preview = await startPreview();
+  app = await preview.startSession();
+});
+
+afterAll(async () => {
+  await app?.stop();
+  await preview?.stop();
+});
+
+const getButton = (name: string | RegExp) => app.page.getByRole('button', { name });
+
+it('goes from a station to an alert, follows a delay and opens the notification', async () => {
+  await app.openApp();
+  await getButton(/^Alameda/).click();
+
+  const train = app.listArrivals('AM', 'C-CS').at(-1)!;
+  const trainTime = formatClockTime(getArrivalTimeMs(train));
+  await getButton(`Leave-now alert, ${trainTime} to Cais do Sodré`).click();
+  const creationResponse = app.page.waitForResponse((response) => response.status() === 201);
+  await getButton('Set alert').click();
+  const { id, leaveAt } = await (await creationResponse).json();
+  const fetchAlert = async () => (await fetch(`${app.relayUrl}/alerts/${id}`)).json();
+
+  await app.sendCommand({ type: 'delayTrain', trainId: train.trainId, seconds: DELAY_SECONDS });
+  await waitUntil(async () => (await fetchAlert()).state === 'updated');
+  const movedLeaveAtMs = Date.parse((await fetchAlert()).leaveAt);
+  expect((movedLeaveAtMs - Date.parse(leaveAt)) / 1000).toBeCloseTo(DELAY_SECONDS, -1);
+
+  await app.openApp('/settings');
+  await app.page.getByText(`Leave at ${formatClockTime(movedLeaveAtMs)}`).waitFor();
+
+  await app.advanceClock(Math.ceil((movedLeaveAtMs - app.getNowMs()) / 1000));
+  await getButton(/^Notification: .*Leave now for the \d\d:\d\d to Cais do Sodré/).click();
+  await app.page.getByRole('heading', { name: 'Alameda', exact: true }).waitFor();
+
+  expect(app.errors).toEqual([]);
+});
