@@ -6,7 +6,12 @@ import {
   type TrainMotion,
 } from '@bora/core';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useState } from 'react';
 import { Icon } from '@/components/common/Icon';
 import { network } from '@/constants/network';
