@@ -3,6 +3,11 @@ import { buildAlert, pressButton, seedAlerts, waitForText } from '../alertSteps'
 import type { AppSession, Scene } from '../scene';
 
 const destination = 'Cais do Sodré';
+const places = {
+  home: { label: 'Rua Morais Soares 40', lat: 38.7329, lon: -9.1283 },
+  work: { label: 'Avenida da Liberdade 110', lat: 38.7196, lon: -9.1443 },
+  recentPlaces: [],
+};
 
 async function openSetup(app: AppSession, trainIndex = 2): Promise<void> {
   await app.openApp('/station/AM');
@@ -23,6 +28,12 @@ async function submitAlert(app: AppSession, expectedText: string): Promise<void>
   await openSetup(app);
   await pressButton(app, app.translate('alerts.setup.setAlert'));
   await waitForText(app, expectedText);
+}
+
+async function openOriginPicker(app: AppSession): Promise<void> {
+  await openLaterTrain(app);
+  await pressButton(app, app.translate('alerts.setup.walkingFrom'));
+  await waitForText(app, app.translate('alerts.origin.footnote'));
 }
 
 export const scenes: Scene[] = [
@@ -83,19 +94,26 @@ export const scenes: Scene[] = [
     isMain: true,
     setUp: (app) => submitAlert(app, app.translate('alerts.cancelAlert')),
   },
+  { name: 'alert-setup-origin', stores: { places }, setUp: openOriginPicker },
   {
-    name: 'alert-setup-origin',
-    stores: {
-      places: {
-        home: { label: 'Rua Morais Soares 40', lat: 38.7329, lon: -9.1283 },
-        work: { label: 'Avenida da Liberdade 110', lat: 38.7196, lon: -9.1443 },
-        recentPlaces: [],
-      },
-    },
+    name: 'alert-setup-from-home',
+    stores: { places },
     async setUp(app) {
-      await openSetup(app);
-      await pressButton(app, app.translate('alerts.setup.walkingFrom'));
-      await waitForText(app, app.translate('alerts.origin.footnote'));
+      await openOriginPicker(app);
+      await app.page.getByRole('radio', { name: places.home.label }).click();
+      await waitForText(app, app.translate('alerts.setup.buffer'));
+    },
+  },
+  {
+    name: 'alert-setup-route',
+    async setUp(app) {
+      await app.openApp('/trip?to=RO');
+      await app.page
+        .getByRole('button', { name: /\d\d:\d\d/ })
+        .first()
+        .click();
+      await pressButton(app, app.translate('trip.detail.setAlert'));
+      await waitForText(app, app.translate('alerts.setup.buffer'));
     },
   },
 ];

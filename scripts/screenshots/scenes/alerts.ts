@@ -59,6 +59,8 @@ export const scenes: Scene[] = [
       const reply = app.page.waitForResponse((response) => response.status() === 201);
       await pressButton(app, app.translate('alerts.setup.setAlert'));
       const { leaveAt } = leaveAlertSchema.parse(await (await reply).json());
+      await pressButton(app, app.translate('common.done'));
+      await app.page.getByText(app.translate('alerts.cancelAlert')).waitFor({ state: 'detached' });
       await app.advanceClock((Date.parse(leaveAt) - app.getNowMs()) / 1000);
       await app.openApp('/');
       await waitForText(app, app.translate('notifications.leave_now_title'));
