@@ -27,6 +27,7 @@ export async function seedAlerts(app: AppSession, alerts: StoredAlert[]): Promis
   const snapshotCache = { snapshots: {}, clockOffsetMs: app.getNowMs() - Date.now() };
   await app.page.addInitScript(
     (stores) => {
+      localStorage.setItem('preview.notifications', JSON.stringify({ permission: 'granted' }));
       for (const [name, state] of Object.entries(stores)) {
         localStorage.setItem(`bora.${name}`, JSON.stringify({ state, version: 1 }));
       }

@@ -18,10 +18,11 @@ export function createAlertTestApp() {
     ...app,
     alertTable,
 
-    /** Stores an alert on both sides, and returns the relay's row. */
+    /** Leaves the state that setting an alert would, and returns the relay's row. */
     addAlert(overrides: Partial<StoredAlert> = {}): AlertRow {
       const alert = buildStoredAlert(overrides);
       const row = { ...alert, installId: useSettingsStore.getState().installId };
+      app.push.permission = 'granted';
       saveAlert(alert);
       alertTable.rows.push(row);
       return row;

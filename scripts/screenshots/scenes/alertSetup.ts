@@ -113,7 +113,9 @@ export const scenes: Scene[] = [
         .first()
         .click();
       await pressButton(app, app.translate('trip.detail.setAlert'));
-      await waitForText(app, app.translate('alerts.setup.buffer'));
+      const longestBuffer = app.translate('common.duration.spokenMinutes', { count: 5 });
+      await app.page.getByRole('radio', { name: longestBuffer }).click();
+      await pressButton(app, app.translate('alerts.setup.laterTrain'));
     },
   },
 ];

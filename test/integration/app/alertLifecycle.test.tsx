@@ -47,6 +47,7 @@ describe('the alert card', () => {
     const app = createAlertTestApp();
     app.addAlert();
     await app.launch();
+    expect(screen.queryByText('Notifications are off')).toBeNull();
 
     await app.setAppState('background');
     app.push.permission = 'denied';
