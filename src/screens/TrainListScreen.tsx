@@ -38,7 +38,7 @@ export function TrainListScreen() {
         {sections.map(({ title, trains }) => (
           <GroupedList key={title} title={title}>
             {trains.map((position) => (
-              <TrainSummary key={position.trainId} position={position} />
+              <TrainSummary key={position.trainId} position={position} isLineOmitted />
             ))}
           </GroupedList>
         ))}

@@ -21,6 +21,8 @@ function streamFrames(source: GeoJSONSource, data: DerivedValue<string>): () => 
 /** Keeps one overlay on a map whose style has loaded. The next style discards it. */
 export function BrowserOverlay({ map, id, data, layers }: MapOverlay & { map: MapLibreMap }) {
   useEffect(() => {
+    // Fast Refresh runs effects again after their map has been removed.
+    if (!map.getStyle()) return;
     if (!map.getSource(id)) map.addSource(id, { type: 'geojson', data: NO_FEATURES });
     for (const layer of layers) {
       if (map.getLayer(layer.id)) map.removeLayer(layer.id);
@@ -29,6 +31,7 @@ export function BrowserOverlay({ map, id, data, layers }: MapOverlay & { map: Ma
   }, [map, id, layers]);
 
   useEffect(() => {
+    if (!map.getStyle()) return undefined;
     const source = map.getSource<GeoJSONSource>(id)!;
     if (!('features' in data)) return streamFrames(source, data);
     source.setData(data);

@@ -16,7 +16,8 @@ export function NetworkMap({ topInset, bottomInset, selectedTrainId, onPress }: 
   const { t } = useTranslation();
   const origin = useOrigin();
   const trainFeatures = useTrainFeatures();
-  const { key, bounds, isAwaitingOrigin, showNetwork, showOrigin } = useNetworkCamera();
+  const { key, bounds, isAwaitingOrigin, cancelOriginRequest, showNetwork, showOrigin } =
+    useNetworkCamera();
   const padding = {
     top: topInset + spacing.sm,
     bottom: bottomInset + spacing.xxxl,
@@ -34,7 +35,10 @@ export function NetworkMap({ topInset, bottomInset, selectedTrainId, onPress }: 
         selectedTrainId={selectedTrainId}
         camera={{ key, bounds, padding }}
         bottomInset={bottomInset}
-        onPress={onPress}
+        onPress={(target) => {
+          if (isAwaitingOrigin) cancelOriginRequest();
+          onPress(target);
+        }}
       />
       <View style={[styles.controls, { bottom: bottomInset + spacing.xl }]}>
         <View style={styles.notice}>{isAwaitingOrigin && <MissingLocationNotice />}</View>

@@ -28,10 +28,15 @@ const TIME_TEXT_PROPS = {
 
 interface TrainSummaryProps {
   position: TrainPosition;
+  /** For a list whose heading names the line. */
+  isLineOmitted?: boolean;
 }
 
 /** A train's line, direction and next station, which a press opens. */
-export const TrainSummary = memo(function TrainSummary({ position }: TrainSummaryProps) {
+export const TrainSummary = memo(function TrainSummary({
+  position,
+  isLineOmitted,
+}: TrainSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
@@ -57,7 +62,7 @@ export const TrainSummary = memo(function TrainSummary({ position }: TrainSummar
             {formatTrainDestination(t, position.destinationId)}
           </AppText>
           <AppText variant="label" color="secondaryText">
-            {[formatLineTitle(t, position.lineId), nextStop].join(' · ')}
+            {isLineOmitted ? nextStop : `${formatLineTitle(t, position.lineId)} · ${nextStop}`}
           </AppText>
         </View>
         <NextStopTime position={position} />

@@ -15,6 +15,7 @@ export interface NetworkCamera {
   bounds: Bounds;
   /** The rider asked for their location, and there is none to show. */
   isAwaitingOrigin: boolean;
+  cancelOriginRequest: () => void;
   showNetwork: () => void;
   showOrigin: () => void;
 }
@@ -40,6 +41,7 @@ export function useNetworkCamera(): NetworkCamera {
       ? calculateBounds([origin], FOCUS_RADII_METERS[focus])
       : calculateBounds(network.stations),
     isAwaitingOrigin: focus === 'origin' && origin === null,
+    cancelOriginRequest: () => setFocus('network'),
     showNetwork: () => requestFocus('network'),
     showOrigin() {
       requestFocus('origin');

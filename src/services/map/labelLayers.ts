@@ -8,7 +8,7 @@ export const BOLD_FONTS = ['Roboto Bold', 'Arial Unicode MS Bold'];
 export const LABEL_FONT_SIZE = 12;
 export const LABEL_OFFSET_POINTS = 12;
 /** Below this zoom only major stations are labelled. */
-export const DETAIL_MIN_ZOOM = 11.8;
+export const DETAIL_MIN_ZOOM = 12;
 
 /** Later layers win label collisions. */
 const LABEL_GROUPS = [

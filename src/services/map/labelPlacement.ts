@@ -20,9 +20,9 @@ import {
 } from './rectangle';
 import type { MapStation } from './trackGeometry';
 
-/** The scale at which a phone shows the whole network, and the scale at `DETAIL_MIN_ZOOM`. */
+/** The scale at which a phone shows the whole network, and one just past `DETAIL_MIN_ZOOM`. */
 const OVERVIEW_METERS_PER_POINT = 36;
-const DETAIL_METERS_PER_POINT = 17;
+const DETAIL_METERS_PER_POINT = 13;
 const MAX_SINGLE_LINE_LENGTH = 12;
 const TRACK_CLEARANCE_POINTS = 4;
 const MAX_LABEL_REACH_POINTS = 100;
