@@ -1,11 +1,14 @@
 import { calculatePercentile } from '../../benchmark/report';
 import { simulateMarkers } from '../../support/markerSimulation';
 
-describe.each([1])('an hour of late, dropped and out-of-order polls (seed %d)', (seed) => {
+/** The `markerAccuracy` benchmark runs further seeds. */
+const SEED = 1;
+
+describe('an hour of late, dropped and out-of-order polls', () => {
   let result: ReturnType<typeof simulateMarkers>;
 
   beforeAll(() => {
-    result = simulateMarkers(seed);
+    result = simulateMarkers(SEED);
   });
 
   it('never moves a marker backwards', () => {
