@@ -105,7 +105,14 @@ const mapScenes: Scene[] = [
       await app.page.getByText(app.translate('common.feed.offline')).waitFor();
     },
   },
-  { name: 'map-metro-closed', startTime: '2026-11-23T03:00:00Z', setUp: showNetwork },
+  {
+    name: 'map-metro-closed',
+    startTime: '2026-11-23T03:00:00Z',
+    async setUp(app) {
+      await app.sendCommand({ type: 'setNight', isEnabled: true });
+      await showNetwork(app);
+    },
+  },
   { name: 'walk-streets', isMain: true, setUp: openWalk },
   {
     name: 'walk-approximate',
