@@ -9,16 +9,19 @@ export function LocationProblemBanner() {
   const status = useLocationStore((location) => location.status);
   if (status === 'ready' || status === 'locating' || status === 'undetermined') return null;
 
-  const settingsAction = {
-    label: t('common.openSettings'),
-    onPress: () => void openLocationSettings(status),
-  };
+  const settingsAction =
+    status === 'unavailable'
+      ? undefined
+      : {
+          label: t('common.openSettings'),
+          onPress: () => void openLocationSettings(status),
+        };
   return (
     <Banner
       icon="navigate-circle"
       title={t(`common.location.${status}.title`)}
       message={t(`common.location.${status}.message`)}
-      action={status === 'unavailable' ? undefined : settingsAction}
+      action={settingsAction}
     />
   );
 }
