@@ -1,4 +1,4 @@
-import type { Direction } from '@bora/core';
+import { calculateMedian, type Direction } from '@bora/core';
 import type { RouteRow } from './gtfsSchemas';
 import type { Trip } from './readTimetable';
 
@@ -44,11 +44,10 @@ function calculateSegmentSeconds(trips: Trip[], fromId: string, toId: string): n
     const toSeconds = findArrivalSeconds(trip, toId);
     return fromSeconds === undefined || toSeconds === undefined ? [] : [toSeconds - fromSeconds];
   });
-  const median = samples.sort((left, right) => left - right)[Math.floor(samples.length / 2)];
-  if (median === undefined) {
+  if (samples.length === 0) {
     throw new Error(`stop_times.txt: no trip runs from stop_id "${fromId}" to "${toId}"`);
   }
-  return median;
+  return Math.round(calculateMedian(samples));
 }
 
 function compileDirection(lineId: string, stationIds: string[], lineTrips: Trip[]): DirectionTrips {

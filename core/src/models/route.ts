@@ -26,6 +26,7 @@ const rideLegSchema = baseLegSchema.extend({
   /** The train's last station. */
   destinationId: z.string(),
   source: departureSourceSchema,
+  isHeld: z.boolean().optional(),
   /** The other segments use their scheduled time. */
   measuredSegmentCount: z.number(),
   isLastTrain: z.boolean(),

@@ -23,7 +23,7 @@ function buildWalkLeg(walk: WalkEstimate, fromId: string, toId: string, startMs:
 
 function buildRideLeg(ride: Ride): RideLeg {
   const { direction, lineState, rideTimes } = ride.section.service;
-  const { arrivalMs, trainId, destinationId, source } = ride.departure;
+  const { arrivalMs, trainId, destinationId, source, isHeld } = ride.departure;
   const stationIds = listRideStationIds(ride);
   const measuredStationIds = stationIds
     .slice(1)
@@ -39,6 +39,7 @@ function buildRideLeg(ride: Ride): RideLeg {
     trainId,
     destinationId,
     source,
+    isHeld,
     measuredSegmentCount: measuredStationIds.length,
     isLastTrain: isLastTrain(ride),
     isDisrupted: lineState === 'disrupted',

@@ -18,6 +18,7 @@ export interface Departure {
   arrivalMs: number;
   destinationId: string;
   source: DepartureSource;
+  isHeld?: boolean;
 }
 
 /** What is running in one direction, indexed for searching. */
@@ -41,8 +42,9 @@ export function buildDirectionService(data: TransitData, direction: Direction): 
   const liveDepartures = direction.stationIds.map((): Departure[] => []);
   const runs = projectTrainRuns(direction, data.arrivals, segmentSeconds);
   for (const { trainId, destinationId, stops } of runs) {
-    for (const { stationIndex, arrivalMs, source } of stops) {
-      liveDepartures[stationIndex]!.push({ trainId, arrivalMs, destinationId, source });
+    for (const { stationIndex, arrivalMs, source, arrival } of stops) {
+      const { isHeld } = arrival;
+      liveDepartures[stationIndex]!.push({ trainId, arrivalMs, destinationId, source, isHeld });
     }
   }
   for (const departures of liveDepartures) {

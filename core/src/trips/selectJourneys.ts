@@ -5,6 +5,8 @@ const MAX_ROUTE_COUNT = 3;
 const MAX_ALTERNATIVE_DELAY_MS = 12 * 60_000;
 /** Each ride beyond the best journey's count uses this much of that allowance. */
 const EXTRA_RIDE_PENALTY_MS = 6 * 60_000;
+/** Each second of walking beyond the best journey's uses this much of it. */
+const EXTRA_WALK_PENALTY_MS = 500;
 /** A slower journey that only adds rides to another must save this much walking. */
 const MIN_WALK_SAVING_SECONDS = 300;
 
@@ -27,6 +29,12 @@ function isRedundant(journey: Journey, betterJourney: Journey): boolean {
   );
 }
 
+function calculatePenaltyMs(journey: Journey, bestJourney: Journey): number {
+  const extraRideCount = Math.max(0, journey.rides.length - bestJourney.rides.length);
+  const extraWalkSeconds = Math.max(0, getWalkSeconds(journey) - getWalkSeconds(bestJourney));
+  return extraRideCount * EXTRA_RIDE_PENALTY_MS + extraWalkSeconds * EXTRA_WALK_PENALTY_MS;
+}
+
 /** The cheapest journey by `getCostMs`, then the alternatives that a rider would consider. */
 export function selectJourneys(
   journeys: Journey[],
@@ -45,9 +53,8 @@ export function selectJourneys(
 
   const selectedJourneys = [bestJourney];
   for (const journey of alternatives) {
-    const extraRideCount = Math.max(0, journey.rides.length - bestJourney.rides.length);
     const delayMs = getCostMs(journey) - getCostMs(bestJourney);
-    if (delayMs + extraRideCount * EXTRA_RIDE_PENALTY_MS >= MAX_ALTERNATIVE_DELAY_MS) continue;
+    if (delayMs + calculatePenaltyMs(journey, bestJourney) >= MAX_ALTERNATIVE_DELAY_MS) continue;
     if (selectedJourneys.some((selected) => isRedundant(journey, selected))) continue;
     selectedJourneys.push(journey);
   }

@@ -5,7 +5,7 @@ import { useLineState } from '@/hooks/feed/useLineState';
 import { useSnapshot } from '@/hooks/feed/useSnapshot';
 import { getLineName } from '@/utils/labels';
 
-/** Renders nothing unless the line is disrupted or closed. */
+/** Says why routes avoid a line, also when the operator gives no notice. */
 export function LineNoticeBanner({ lineId }: { lineId: string }) {
   const { t } = useTranslation();
   const lineState = useLineState(lineId);

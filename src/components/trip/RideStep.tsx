@@ -27,6 +27,7 @@ export function RideStep({ ride }: { ride: RideLeg }) {
   const stopCount = t('trip.detail.stops', { count: ride.stationIds.length - 1 });
   const warnings = joinDetails([
     ride.source === 'scheduled' && t('trip.route.scheduled'),
+    ride.isHeld && t('trip.route.held'),
     ride.isLastTrain && t('trip.route.lastTrain'),
     ride.destinationId !== terminusStationId &&
       t('trip.detail.shortTurn', { name: getStationName(ride.destinationId) }),

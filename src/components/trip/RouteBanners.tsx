@@ -2,9 +2,9 @@ import { summarizeRoute } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { FeedBanner } from '@/components/common/FeedBanner';
+import { LineNotice } from '@/components/stations/LineNotice';
 import { useClockValue } from '@/hooks/useClockValue';
 import type { StoredRoute } from '@/stores/routesStore';
-import { LineNoticeBanner } from './LineNoticeBanner';
 
 export function RouteBanners({ storedRoute }: { storedRoute: StoredRoute }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function RouteBanners({ storedRoute }: { storedRoute: StoredRoute }) {
         />
       )}
       {lineIds.map((lineId) => (
-        <LineNoticeBanner key={lineId} lineId={lineId} />
+        <LineNotice key={lineId} lineId={lineId} />
       ))}
     </>
   );

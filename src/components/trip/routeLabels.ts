@@ -49,6 +49,7 @@ export function formatRouteDetails(t: TFunction, summary: RouteSummary): string 
 /** "Last train · Red line delays"; empty for a route with nothing to warn of. */
 export function formatRouteWarnings(t: TFunction, { rides }: RouteSummary): string {
   return joinDetails([
+    rides.some((ride) => ride.isHeld) && t('trip.route.held'),
     rides.some((ride) => ride.isLastTrain) && t('trip.route.lastTrain'),
     ...rides.map(
       ({ isDisrupted, lineId }) =>

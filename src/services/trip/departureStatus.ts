@@ -7,7 +7,7 @@ export type DepartureStatus =
   | { kind: 'leaveAt' | 'trainAt'; timeMs: number; day: 'today' | 'tomorrow' }
   | { kind: 'departed' };
 
-/** Counts down only to a real train while `isLive`; anything else gets a clock time. */
+/** Counts down only to a real, moving train while `isLive`; anything else gets a clock time. */
 export function getDepartureStatus(
   summary: RouteSummary,
   isLive: boolean,
@@ -22,7 +22,7 @@ export function getDepartureStatus(
   if (advice.kind === 'unreachable' || leadTime.walkSeconds === 0) {
     return { kind: 'trainAt', timeMs: firstRide.startMs, day: getDay(firstRide.startMs) };
   }
-  if (!isLive || firstRide.source === 'scheduled') {
+  if (!isLive || firstRide.source === 'scheduled' || firstRide.isHeld) {
     return { kind: 'leaveAt', timeMs: leaveAtMs, day: getDay(leaveAtMs) };
   }
   return advice.kind === 'leaveNow' ? advice : { kind: 'leaveIn', seconds: advice.seconds };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_ADDRESS } from '../../fakes/fakeStreets';
 import { buildNotice } from '../../support/builders';
 import { pressControl, typeText } from '../../support/testApp';
@@ -86,6 +86,12 @@ describe('results', () => {
     const [firstCard, ...otherCards] = getResultCards();
     expect(firstCard).toHaveTextContent(/Train at 08:12/);
     expect(otherCards).toContain(screen.getByRole('button', { name: /Best now/ }));
+  });
+
+  it('select a route on its first press', async () => {
+    await app.launch('bora://trip?from=OD&to=BC');
+    fireEvent.press(getResultCards()[1]);
+    expect(getResultCards()[1]).toBeSelected();
   });
 
   it('say when walking is faster', async () => {

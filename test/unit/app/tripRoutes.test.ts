@@ -33,6 +33,11 @@ describe('getDepartureStatus', () => {
     expect(status.kind).toBe(expectedKind);
   });
 
+  it('gives a held train a clock time', () => {
+    const route = planRoute([buildArrival({ etaSeconds: 600, isHeld: true })]);
+    expect(getDepartureStatus(summarizeRoute(route), true, NOW_MS).kind).toBe('leaveAt');
+  });
+
   it('gives a scheduled train a clock time', () => {
     expect(getDepartureStatus(summarizeRoute(planRoute([])), true, NOW_MS).kind).toBe('leaveAt');
   });

@@ -119,6 +119,20 @@ describe('choosing routes', () => {
     expect(planRoutes('OD', 'RA')).toHaveLength(1);
   });
 
+  it.each([
+    [300, 2],
+    [780, 1],
+  ])('with a %i s walk to a train 8 min later offers %i routes', (walkSeconds, expectedCount) => {
+    const routes = planRoutes('RO', 'BC', {
+      accessWalks: buildWalks({ RO: 120, RE: walkSeconds }),
+      arrivals: [
+        buildArrival({ stationId: 'RO', etaSeconds: 300 }),
+        buildArrival({ stationId: 'RE', directionId: 'A-SP', etaSeconds: 780 }),
+      ],
+    });
+    expect(routes).toHaveLength(expectedCount);
+  });
+
   it('does not offer one line again from another station', () => {
     expect(planRoutes('AM', 'CS', { accessWalks: buildWalks({ AM: 300, AR: 320 }) })).toHaveLength(
       1,
