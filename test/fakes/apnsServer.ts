@@ -77,7 +77,9 @@ export async function startApnsServer() {
 
   const server = createSecureServer(certificate, async (request, response) => {
     const { headers } = request;
-    const body = await text(request);
+    const body = await text(request).catch(() => null);
+    // The client cancelled the stream or was killed.
+    if (body === null) return;
     requests.push({ headers, body });
     const reply =
       findAuthError(headers, publicKey) ??
