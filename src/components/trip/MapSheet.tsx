@@ -96,7 +96,7 @@ function SheetHandle() {
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
-    background: { ...corners.sheet, pointerEvents: 'none' },
+    background: { ...corners.sheet, borderWidth: 0, pointerEvents: 'none' },
     handle: { alignItems: 'center', paddingVertical: spacing.sm },
     handleIndicator: {
       ...corners.pill,
