@@ -1,7 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { OperatorError } from '../operator/operatorError';
+import { OperatorError, OperatorRateLimitError } from '../operator/operatorError';
 
 const MAX_LOGGED_REASON_COUNT = 10;
+const DEFAULT_BACKOFF_MS = 10_000;
+/** The operator's quota is per minute, and a wrong `Retry-After` must not stop the feed for long. */
+const MAX_BACKOFF_MS = 60_000;
 
 export interface PollerOptions {
   /** Resolves to the reasons for which parts of the reply were skipped. */
@@ -36,11 +39,12 @@ function createOutcomeLogger(logger: FastifyBaseLogger) {
   };
 }
 
-/** Runs `pollOnce` every `intervalMs`, never twice at a time. */
+/** Runs `pollOnce` every `intervalMs`, never twice at a time, and backs off after a 429. */
 export function createPoller({ pollOnce, intervalMs, timeoutMs, logger }: PollerOptions) {
   const outcomeLogger = createOutcomeLogger(logger);
   let pendingPoll: { controller: AbortController; completion: Promise<void> } | undefined;
   let interval: NodeJS.Timeout | undefined;
+  let remainingBackoffMs = 0;
   let isStopped = false;
 
   async function runPoll(controller: AbortController): Promise<void> {
@@ -51,6 +55,9 @@ export function createPoller({ pollOnce, intervalMs, timeoutMs, logger }: Poller
       outcomeLogger.logSuccess(await pollOnce(controller.signal));
     } catch (error) {
       if (!isStopped) outcomeLogger.logFailure(error);
+      if (error instanceof OperatorRateLimitError) {
+        remainingBackoffMs = Math.min(error.retryAfterMs ?? DEFAULT_BACKOFF_MS, MAX_BACKOFF_MS);
+      }
     } finally {
       clearTimeout(timeout);
     }
@@ -67,11 +74,16 @@ export function createPoller({ pollOnce, intervalMs, timeoutMs, logger }: Poller
     return completion;
   }
 
+  function pollUnlessBackingOff(): void {
+    if (remainingBackoffMs > 0) remainingBackoffMs -= intervalMs;
+    else void pollNow();
+  }
+
   return {
     pollNow,
 
     startPolling(): void {
-      interval = setInterval(() => void pollNow(), intervalMs);
+      interval = setInterval(pollUnlessBackingOff, intervalMs);
     },
 
     stopPolling(): void {

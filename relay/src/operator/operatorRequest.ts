@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { OperatorError } from './operatorError';
+import { parseRetryAfterMs } from '../parseRetryAfter';
+import { OperatorError, OperatorRateLimitError } from './operatorError';
 
 /** A whole-network reply is about 25 KB. */
 export const MAX_REPLY_BYTES = 1024 * 1024;
@@ -48,10 +49,17 @@ export async function sendRequest(url: string, init: RequestInit): Promise<HttpR
   }
 }
 
-export function parseJsonReply({ statusCode, text }: HttpReply, url: string): unknown {
-  if (statusCode !== 200) throw new OperatorError(`${url} replied with HTTP ${statusCode}`);
+function createStatusError({ statusCode, headers }: HttpReply, url: string): OperatorError {
+  const message = `${url} replied with HTTP ${statusCode}`;
+  return statusCode === 429
+    ? new OperatorRateLimitError(message, parseRetryAfterMs(headers.get('retry-after')))
+    : new OperatorError(message);
+}
+
+export function parseJsonReply(reply: HttpReply, url: string): unknown {
+  if (reply.statusCode !== 200) throw createStatusError(reply, url);
   try {
-    return JSON.parse(text);
+    return JSON.parse(reply.text);
   } catch {
     throw new OperatorError(`The reply of ${url} is not valid JSON`);
   }

@@ -63,6 +63,13 @@ describe('createOperatorClient', () => {
     expect(countTokenRequests()).toBe(2);
   });
 
+  it('reports the Retry-After of a 429', async () => {
+    operator.behaviour.sendWaitingTimes = (response) =>
+      response.writeHead(429, { 'retry-after': 20 }).end();
+
+    await expect(client.fetchWaitingTimes(signal)).rejects.toMatchObject({ retryAfterMs: 20_000 });
+  });
+
   it('names the token URL when the credentials are refused', async () => {
     client = createOperatorClient({ ...operator.config, clientSecret: 'wrong' });
 

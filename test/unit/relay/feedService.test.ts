@@ -1,6 +1,7 @@
 import { loadNetwork } from '@bora/core';
 import { createFeedService, DEFAULT_POLL_TIMING } from '../../../relay/src/feed/feedService';
 import { createLogger } from '../../../relay/src/logger';
+import { OperatorRateLimitError } from '../../../relay/src/operator/operatorError';
 import { createFakeOperator } from '../../fakes/fakeOperator';
 
 function startFeedService() {
@@ -41,6 +42,22 @@ describe('createFeedService', () => {
 
     expect(fetchWaitingTimes).toHaveBeenCalledTimes(1);
   });
+
+  it.each([
+    { retryAfterMs: 20_000, expectedDelayMs: 25_000 },
+    { retryAfterMs: undefined, expectedDelayMs: 15_000 },
+    { retryAfterMs: 86_400_000, expectedDelayMs: 65_000 },
+  ])(
+    'polls again $expectedDelayMs ms after a 429 with retryAfterMs $retryAfterMs',
+    async ({ retryAfterMs, expectedDelayMs }) => {
+      const { fetchWaitingTimes } = startFeedService();
+      fetchWaitingTimes.mockRejectedValueOnce(new OperatorRateLimitError('429', retryAfterMs));
+
+      await jest.advanceTimersByTimeAsync(5000 + expectedDelayMs);
+
+      expect(fetchWaitingTimes).toHaveBeenCalledTimes(2);
+    },
+  );
 
   it('aborts the pending poll when it stops', async () => {
     const { feed, fetchWaitingTimes } = startFeedService();
