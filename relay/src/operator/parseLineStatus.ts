@@ -5,8 +5,8 @@ import { createNotice } from './notice';
 import type { OperatorCodes } from './operatorCodes';
 
 const CLOSED_SHORT_STATES = ['encerrada', 'interrompida'];
-/** The last is the ordinary night closure, which alerts tell from an interruption by this. */
-const NO_NOTICE_TEXTS = ['', 'ok', 'circulacao encerrada'];
+/** "Closed" with no cause is the night closure, which alerts recognize by its having no notice. */
+const NO_NOTICE_PATTERN = /^(ok|(\w+ )?encerrad[ao])?$/;
 
 const statusFieldsSchema = z.record(z.string(), z.string().trim().optional().catch(undefined));
 
@@ -54,7 +54,7 @@ export function parseLineStatus(body: unknown, context: LineStatusContext): Line
       continue;
     }
     const state = parseLineState(shortState, text);
-    const hasNotice = !NO_NOTICE_TEXTS.includes(normalizeText(text));
+    const hasNotice = !NO_NOTICE_PATTERN.test(normalizeText(text));
     const notices = hasNotice ? [createNotice(line.id, state, text, nowMs)] : [];
     status.lines.push(buildLine(line, state, notices));
     status.notices.push(...notices);

@@ -57,6 +57,13 @@ describe('line states', () => {
 });
 
 describe('notices', () => {
+  it.each(['Circulação encerrada', ' Serviço encerrado.', 'Encerrada'])(
+    'creates none for the night closure "%s"',
+    (text) => {
+      expect(pollBlueLine('encerrada', text).notices).toEqual([]);
+    },
+  );
+
   it("keeps the operator's text, trimmed", () => {
     expect(pollBlueLine('condicionada', ' circulação com atrasos. ').notices).toMatchObject([
       {
