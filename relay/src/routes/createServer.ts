@@ -11,6 +11,8 @@ import { RelayError } from './relayError';
 
 const MAX_BODY_BYTES = 8 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+/** The app's own timeout. A phone that lost its signal mid-request would block shutdown. */
+const DRAIN_TIMEOUT_MS = 8000;
 
 export interface ServerOptions {
   logger: FastifyBaseLogger;
@@ -62,6 +64,7 @@ export function createServer({ logger, getNowMs, trustProxy }: ServerOptions): F
   });
   app.addHook('preClose', (done) => {
     isClosing = true;
+    setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
     done();
   });
   return app;
