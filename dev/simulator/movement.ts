@@ -3,6 +3,8 @@ import type { Random } from './random';
 
 const MIN_HOLD_SECONDS = 30;
 const MAX_HOLD_SECONDS = 120;
+/** How long before a station a train stops to queue behind another. */
+const SIGNAL_DISTANCE_SECONDS = 20;
 
 export interface Variability {
   segmentDeviationSeconds: number;
@@ -70,6 +72,22 @@ function reachNextStop(train: Train, nowMs: number, model: MovementModel): void 
   const scheduledSeconds = train.trip.segmentSeconds[train.stopIndex];
   if (scheduledSeconds === undefined) startTurnaround(train, nowMs);
   else startSegment(train, scheduledSeconds, model);
+}
+
+/** True while another train is at the next station, or on the segment after it. */
+export function isStoppedAtSignal(train: Train, trains: Train[]): boolean {
+  const remainingSeconds = train.durationSeconds - train.elapsedSeconds;
+  if (train.isWithdrawn || remainingSeconds !== SIGNAL_DISTANCE_SECONDS) return false;
+
+  const { directionId, stationIds } = isTurningRound(train) ? train.nextTrip : train.trip;
+  const nextStationId = stationIds[isTurningRound(train) ? 0 : train.stopIndex + 1];
+  return trains.some(
+    (other) =>
+      other.trip.directionId === directionId &&
+      other.trip.stationIds[other.stopIndex] === nextStationId &&
+      !other.isWithdrawn &&
+      !isTurningRound(other),
+  );
 }
 
 /** Runs the second that ends at `nowMs`. Returns whether `train` reached a station. */

@@ -1,6 +1,6 @@
 import type { Network } from '@bora/core';
 import { createFleet, DWELL_SECONDS, isTurningRound, type Train } from './fleet';
-import { DEFAULT_VARIABILITY, moveTrain, type Variability } from './movement';
+import { DEFAULT_VARIABILITY, isStoppedAtSignal, moveTrain, type Variability } from './movement';
 import { LINE_PROFILES } from './operatorProfile';
 import { createRandom } from './random';
 
@@ -64,6 +64,7 @@ export function createTraffic(options: TrafficOptions) {
     while (nowMs + TICK_MS <= targetMs) {
       nowMs += TICK_MS;
       for (const train of trains) {
+        if (isStoppedAtSignal(train, trains)) continue;
         const wasWithdrawn = train.isWithdrawn;
         const hasReachedStop = moveTrain(train, nowMs, model);
         if (hasReachedStop && !wasWithdrawn && isLineOpen(train.lineId)) {

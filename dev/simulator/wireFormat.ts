@@ -1,4 +1,4 @@
-import { NETWORK_TIME_ZONE } from '@bora/core';
+import { getUtcOffsetMs, NETWORK_TIME_ZONE } from '@bora/core';
 import { DateTime } from 'luxon';
 
 const TIMESTAMP_FORMAT = 'yyyyMMddHHmmss';
@@ -31,7 +31,8 @@ export interface WaitingTimeRow {
 }
 
 export function formatOperatorTime(epochMs: number): string {
-  return DateTime.fromMillis(epochMs, TIMESTAMP_OPTIONS).toFormat(TIMESTAMP_FORMAT);
+  const wallClock = new Date(epochMs + getUtcOffsetMs(epochMs));
+  return wallClock.toISOString().replace(/\D/g, '').slice(0, TIMESTAMP_FORMAT.length);
 }
 
 /** Returns NaN when `hora` is not a valid timestamp. */

@@ -56,22 +56,24 @@ function getNextStop(stop: RunStop, { segmentSeconds, listedStops }: DirectionSt
   return listedStop ?? { stationIndex, arrivalMs, source: 'projected', arrival, fetchedAtMs };
 }
 
+function isListedBefore(trainId: string, laterStop: RunStop, listedStops: RunStop[][]): boolean {
+  return listedStops[laterStop.stationIndex]!.some(
+    (stop) => stop.arrival.trainId === trainId && stop.arrivalMs < laterStop.arrivalMs,
+  );
+}
+
 /**
  * The operator does not label short turns, so one is inferred from a station that lists a
  * following train in place of this one. A preceding train is no evidence however late it is
  * listed, because trains do not overtake.
  */
 function isShortTurn(projectedStop: RunStop, lastListedStop: RunStop, listedStops: RunStop[][]) {
-  const isPrecedingTrain = (trainId: string) =>
-    listedStops[lastListedStop.stationIndex]!.some(
-      (stop) => stop.arrival.trainId === trainId && stop.arrivalMs < lastListedStop.arrivalMs,
-    );
   return listedStops[projectedStop.stationIndex]!.some(
     (stop) =>
       stop.arrivalMs > projectedStop.arrivalMs + SHORT_TURN_MARGIN_MS &&
       // A row computed after the projected arrival omits the train because it has passed.
       stop.fetchedAtMs < projectedStop.arrivalMs &&
-      !isPrecedingTrain(stop.arrival.trainId),
+      !isListedBefore(stop.arrival.trainId, lastListedStop, listedStops),
   );
 }
 

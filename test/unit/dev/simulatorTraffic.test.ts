@@ -78,6 +78,33 @@ describe('simulated traffic', () => {
     expect([...new Set(headwaysMs)]).toEqual([350_000]);
   });
 
+  describe('behind a train held at Alameda for half an hour', () => {
+    const isAtArroios = (stop: TrainStop) => stop.stationId === 'AR' && stop.directionId === 'C-CS';
+
+    function holdTrain() {
+      const [{ trainId, arrivalMs }] = listPunctualStops('AM', 'C-CS');
+      const options = { network, seed: 1, startMs: NOW_MS, variability: NO_VARIABILITY };
+      const simulator = createSimulator(options);
+      simulator.advanceTo(arrivalMs);
+      simulator.setTrainHeld(trainId, true);
+      return { simulator, trainId, stops: simulator.advanceTo(arrivalMs + HOUR_MS / 2) };
+    }
+
+    it('lets no train reach the next station', () => {
+      expect(holdTrain().stops.filter(isAtArroios)).toEqual([]);
+    });
+
+    it('resumes in the original order once it is released', () => {
+      const { simulator, trainId } = holdTrain();
+      const listTrainIds = (stops: TrainStop[]) => stops.slice(0, 4).map((stop) => stop.trainId);
+
+      simulator.setTrainHeld(trainId, false);
+
+      const stops = simulator.advanceTo(NOW_MS + 2 * HOUR_MS).filter(isAtArroios);
+      expect(listTrainIds(stops)).toEqual(listTrainIds(listPunctualStops('AM', 'C-CS')));
+    });
+  });
+
   it.each([
     ['C', 1.25],
     ['A', 1],
