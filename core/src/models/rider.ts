@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-export const originModeSchema = z.enum(['gps', 'address']);
-export type OriginMode = z.infer<typeof originModeSchema>;
+const originModeSchema = z.enum(['gps', 'address']);
 
 export const originSchema = z.object({
   mode: originModeSchema,

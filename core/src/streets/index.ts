@@ -2,6 +2,7 @@ export * from './dataset/datasetFormat';
 export * from './dataset/parseStreetDataset';
 export { StreetDatasetError } from './dataset/streetDatasetError';
 export * from './geocoding/houseNumber';
+export { buildLocalityKey } from './geocoding/localityIndex';
 export { listSingleEdits } from './geocoding/spelling';
 export * from './geocoding/streetGeocoder';
 export { tokenizeAddress, tokenizeName } from './geocoding/tokenizer';

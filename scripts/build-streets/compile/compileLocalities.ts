@@ -1,4 +1,4 @@
-import { groupBy, type Locality, type PlanarProjection } from '@bora/core';
+import { buildLocalityKey, groupBy, type Locality, type PlanarProjection } from '@bora/core';
 import type { StreetSource } from '../streetSource';
 import { roundPoint } from './encodeColumns';
 import { findCentralPoint } from './proximity';
@@ -15,9 +15,10 @@ export function compileLocalities(
     return names.map((name) => ({ name, kind, ...roundPoint(projectPoint(locality)) }));
   });
 
+  const mappedKeys = new Set(mappedLocalities.map(({ name }) => buildLocalityKey(name)));
   const postalTowns = [...groupBy(addresses, ({ city }) => city)].flatMap(
     ([name, townAddresses]) => {
-      if (!name || mappedLocalities.some((locality) => locality.name === name)) return [];
+      if (!name || mappedKeys.has(buildLocalityKey(name))) return [];
       const centre = findCentralPoint(townAddresses.map(projectPoint));
       return { name, kind: 'city' as const, ...roundPoint(centre) };
     },

@@ -22,13 +22,13 @@ const WALKABLE_HIGHWAYS = new Set([
   'primary_link',
 ]);
 
+/** `destination` is absent: it forbids passing through, and often marks gated grounds. */
 const PUBLIC_ACCESS_VALUES = new Set([
   'yes',
   'public',
   'designated',
   'official',
   'permissive',
-  'destination',
   'use_sidepath',
   'discouraged',
   'unknown',

@@ -118,5 +118,12 @@ export function readPlace(tags: OsmTags, { lat, lon }: Coordinates): SourcePlace
   );
   if (!rule) return null;
   const importance = rule.importance + (tags.wikidata ? WIKIDATA_IMPORTANCE_BONUS : 0);
-  return { ...names, importance, lat, lon };
+  const aliases = [...names.aliases, ...listStationAliases(tags, names.name)];
+  return { name: names.name, aliases, importance, lat, lon };
+}
+
+/** A station is mapped as "Rossio", and typed as "Estação do Rossio" or "Metro Rossio". */
+function listStationAliases(tags: OsmTags, name: string): string[] {
+  if (tags.railway !== 'station') return [];
+  return tags.station === 'subway' ? [`Estação ${name}`, `Metro ${name}`] : [`Estação ${name}`];
 }

@@ -24,6 +24,7 @@ const OTHER_STREET_NAMES = [
   'Praça Dom Pedro IV',
   'Travessa da Boa-Hora',
   'Calçada do Embaixador Teixeira',
+  'Vila Maia Rua 1',
   'Rua A',
   'Rua 4',
 ];
@@ -44,6 +45,9 @@ const geocoder = createStreetGeocoder(
     buildWay('8000,0 8100,0', { name: 'Rua 1º de Maio' }),
     buildNode([0, 50], { place: 'suburb', name: 'Arroios' }),
     buildNode([8000, 50], { place: 'suburb', name: 'Alcântara' }),
+    buildNode([0, 20], { railway: 'subway_entrance', name: 'Intendente' }),
+    buildNode([0, 70], { tourism: 'hostel', name: 'Metro Hostel' }),
+    buildNode([900, 300], { railway: 'station', station: 'subway', name: 'Rossio' }),
     buildNode([400, 400], { tourism: 'museum', name: 'Museu Calouste Gulbenkian' }),
     buildNode([400, 300], { railway: 'station', name: 'Avenida' }),
   ),
@@ -72,6 +76,15 @@ describe('house numbers', () => {
     'Avenida Almirante Reis 100, Edifício Sol, Arroios',
     'Avenida Almirante Reis 100, 1150-0',
     'Avenida Almirante Reis 100, Lisb',
+    'Avenida Almirante Reis 100, Lisbao',
+    'Avenida Almirante Reis 100, Lissabon',
+    'Avenida Almirante Reis 100 apartment 3',
+    'Avenida Almirante Reis 100 Intendente',
+    'Avenida Almirante Reis 100, Bairro das Colónias, Lisboa',
+    'Avenida Almirante Reis 100, Arroios, Portogallo',
+    'Hotel Lis, Av. Almirante Reis 100, 1150-022 Lisboa, Portugal',
+    'Hotel Lis, 100, Avenida Almirante Reis, Anjos, Arroios, Lisboa, 1150-022, Portugal',
+    '1150-022 Lisboa, Avenida Almirante Reis 100',
     'Avenida Almirnate Reis 100',
     'Rua Almirante Reis 100',
   ])('finds the exact house for "%s"', async (query) => {
@@ -118,6 +131,14 @@ describe('house numbers', () => {
     });
   });
 
+  it('falls back to the nearer end of the street for a number just outside that range', async () => {
+    expect(await findBestMatch(`${AVENUE} 96`)).toMatchObject({
+      label: AVENUE,
+      precision: 'street',
+      position: [100, 10],
+    });
+  });
+
   it.each(['Av. 5 de Outubro 12', '12 Avenida 5 de Outubro', 'Av. Cinco de Outubro, 12'])(
     'tells the house number from the number in the name in "%s"',
     async (query) => {
@@ -144,6 +165,11 @@ describe('names', () => {
     ['Av. António A. Aguiar', 'Avenida António Augusto de Aguiar'],
     ['Av. dos E.U.A.', 'Avenida dos Estados Unidos da América'],
     ['Pç. D. Pedro IV', 'Praça Dom Pedro IV'],
+    ['Praça Dom Pedro 4', 'Praça Dom Pedro IV'],
+    ['Augusta Street', 'Rua Augusta'],
+    ['Gulbenkian Museum', 'Museu Calouste Gulbenkian'],
+    ['Estação do Rossio', 'Rossio'],
+    ['Rossio metro', 'Rossio'],
     ['Tv boa hora', 'Travessa da Boa-Hora'],
     ['Cç. Emb. Teixeira', 'Calçada do Embaixador Teixeira'],
     ['Rua Primeiro de Maio, Alcântara', 'Rua 1º de Maio'],
@@ -190,6 +216,12 @@ describe('queries without a match', () => {
     'Rua Que Não Existe 5',
     '10 Downing Street',
     'Rua Augusta 10, Porto',
+    'Rua Augusta 10, 4000-123 Porto, Portugal',
+    'Rua Que Não Existe 5, Arroios, Lisboa',
+    'Rua Que Não Existe 5, Rua Augusta',
+    'Hotel Lis, Rua Que Não Existe 5, Lisboa',
+    'Main Street 1',
+    'Metro Arroios',
     'Travessa Augusta',
     'Avenida Almirante Gago Coutinho 100',
     'Avenida Almirnate Ries',

@@ -45,6 +45,7 @@ describe('pedestrian graph', () => {
     { foot: 'no' },
     { access: 'private' },
     { access: 'customers' },
+    { access: 'destination' },
   ])('avoids a way tagged %j', async (tags) => {
     expect(await measureWalk(buildWay(SHORTCUT, tags))).toBe(DETOUR_METERS);
   });
@@ -103,6 +104,16 @@ describe('streets and places', () => {
   it('keeps an address whose street is not mapped', () => {
     const { features } = buildEncodedDataset(street, buildAddress([50, 10], 'Vila Maria', '8'));
     expect(features.names).toContain('Vila Maria');
+  });
+
+  it('takes no postal town from an address that names a mapped neighbourhood', () => {
+    const address = buildAddress([50, 10], 'Rua Vítor Cordon', '8');
+    const { localities } = buildEncodedDataset(
+      street,
+      { ...address, tags: { ...address.tags, 'addr:city': 'Lisboa - Chiado' } },
+      buildNode([0, 50], { place: 'suburb', name: 'Chiado' }),
+    );
+    expect(localities).toMatchObject([{ name: 'Chiado', kind: 'neighbourhood' }]);
   });
 
   it('omits a bus stop that is named after its street', () => {

@@ -12,6 +12,9 @@ import type { AddressMatch } from '../../models';
 import { interpolatePlanarPoint, type PlanarPoint } from '../projection';
 import { formatHouseNumber, MAX_HOUSE_NUMBER, type HouseNumber } from './houseNumber';
 
+/** A mapped house this few numbers away locates an address better than the middle of the street. */
+const MAX_NEIGHBOUR_NUMBER_GAP = 40;
+
 /** Features (streets and named places), most important first, and the addresses of each. */
 export interface Gazetteer {
   names: string[];
@@ -66,11 +69,26 @@ export function locateFeature(
   const name = gazetteer.names[feature]!;
   const house = houseNumber && locateHouse(gazetteer, feature, houseNumber);
   if (house) return { ...house, label: `${name} ${formatHouseNumber(houseNumber)}` };
+  const neighbourPoint = houseNumber && findNeighbourPoint(gazetteer, feature, houseNumber);
   return {
     label: name,
-    point: getPoint(gazetteer.points, feature),
+    point: neighbourPoint ?? getPoint(gazetteer.points, feature),
     precision: gazetteer.streetFlags[feature] ? 'street' : 'place',
   };
+}
+
+function findNeighbourPoint(
+  { addressOffsets, addressNumbers, addressPoints }: Gazetteer,
+  street: number,
+  { number }: HouseNumber,
+): PlanarPoint | null {
+  const startIndex = addressOffsets[street]!;
+  const gaps = addressNumbers
+    .subarray(startIndex, addressOffsets[street + 1])
+    .map((knownNumber) => Math.abs(knownNumber - number));
+  const minGap = Math.min(...gaps);
+  if (minGap > MAX_NEIGHBOUR_NUMBER_GAP) return null;
+  return getPoint(addressPoints, startIndex + gaps.indexOf(minGap));
 }
 
 function locateHouse(

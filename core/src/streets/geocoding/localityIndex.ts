@@ -1,8 +1,8 @@
 import Flatbush from 'flatbush';
 import { groupBy } from '../../collections/groupBy';
-import type { Locality } from '../dataset/datasetFormat';
+import type { Locality, MetroEntrance } from '../dataset/datasetFormat';
 import { calculatePlanarDistance, type PlanarPoint } from '../projection';
-import { isSignificantWord } from './addressQuery';
+import { isSignificantWord } from './queryTokens';
 import { tokenizeName } from './tokenizer';
 
 /** Localities are mapped as points, so a radius stands in for their boundaries. */
@@ -17,12 +17,26 @@ export interface LocalityIndex {
    * localities with the first name. Empty when any part is unknown.
    */
   findLocalities(tokens: string[]): Locality[];
+  /** True when `words` are the whole name of one locality. */
+  isLocality: (words: string[]) => boolean;
   findNeighbourhoodName(point: PlanarPoint): string | null;
 }
 
-export function createLocalityIndex(localities: Locality[]): LocalityIndex {
-  const localitiesByKey = groupBy(localities, ({ name }) =>
-    tokenizeName(name).filter(isSignificantWord).join(' '),
+/** Equal for "Benfica" and "Lisboa - Benfica". */
+export function buildLocalityKey(name: string): string {
+  return tokenizeName(name).filter(isSignificantWord).join(' ');
+}
+
+/** Riders also name an area by its station, so the names of `entrances` count as localities. */
+export function createLocalityIndex(
+  localities: Locality[],
+  entrances: MetroEntrance[],
+): LocalityIndex {
+  const stationAreas = entrances.flatMap(({ x, y, name }): Locality[] =>
+    name ? [{ x, y, name, kind: 'neighbourhood' }] : [],
+  );
+  const localitiesByKey = groupBy([...localities, ...stationAreas], ({ name }) =>
+    buildLocalityKey(name),
   );
   const keys = [...localitiesByKey.keys()];
   const neighbourhoods = localities.filter(({ kind }) => kind === 'neighbourhood');
@@ -45,7 +59,8 @@ export function createLocalityIndex(localities: Locality[]): LocalityIndex {
     return index === undefined ? null : neighbourhoods[index]!.name;
   }
 
-  return { findLocalities, findNeighbourhoodName };
+  const isLocality = (words: string[]) => words.length > 0 && localitiesByKey.has(words.join(' '));
+  return { findLocalities, isLocality, findNeighbourhoodName };
 }
 
 /** 0 at the centre of one of `localities`, 1 at its edge, and above 1 outside all of them. */

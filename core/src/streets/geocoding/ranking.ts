@@ -34,10 +34,10 @@ export const PENALTY_BY_PRECISION: Record<AddressMatch['precision'], number> = {
 /** A result this much worse than the best one is noise. */
 export const MAX_PENALTY_GAP = 22;
 
-/** Shorter words are one edit from too many others to be corrected with no word beside them. */
-const MIN_SOLE_TYPO_LENGTH = 5;
-/** The same, when the word is also only a part of the name. */
-const MIN_PARTIAL_TYPO_LENGTH = 8;
+/** Shorter words are one edit from too many others, and are corrected only within a whole name. */
+const MIN_TYPO_LENGTH = 5;
+/** The same, for the only matched keyword of a longer name. */
+const MIN_SOLE_KEYWORD_TYPO_LENGTH = 8;
 
 /** `isUnfinished` is true when the rider may still be typing the name. */
 export function isPlausibleMatch(
@@ -49,9 +49,11 @@ export function isPlausibleMatch(
   if (!isUnfinished && (omitted.keyword > matchedKeywordCount || matchedKeywordCount === 0)) {
     return false;
   }
-  if (typoToken === null || matchedKeywordCount >= 2) return true;
-  if (omitted.keyword === 0) return wordCount >= 2 || typoToken.length >= MIN_SOLE_TYPO_LENGTH;
-  return typoToken.length >= MIN_PARTIAL_TYPO_LENGTH;
+  if (typoToken === null) return true;
+  if (omitted.keyword === 0) return wordCount >= 2 || typoToken.length >= MIN_TYPO_LENGTH;
+  return (
+    typoToken.length >= (matchedKeywordCount >= 2 ? MIN_TYPO_LENGTH : MIN_SOLE_KEYWORD_TYPO_LENGTH)
+  );
 }
 
 export function calculateNamePenalty(alignment: NameAlignment): number {

@@ -19,7 +19,7 @@ interface Candidate {
 export function createStreetGeocoder(dataset: StreetDataset): Geocoder {
   const { gazetteer, nameIndex } = dataset;
   const projection = createPlanarProjection(dataset.origin);
-  const localityIndex = createLocalityIndex(dataset.localities);
+  const localityIndex = createLocalityIndex(dataset.localities, dataset.entrances);
 
   function findCandidates(
     interpretation: QueryInterpretation,
@@ -30,8 +30,11 @@ export function createStreetGeocoder(dataset: StreetDataset): Geocoder {
     const localities = hasLocality ? localityIndex.findLocalities(localityTokens) : [];
     if (hasLocality && localities.length === 0) return [];
 
-    return searchNames(nameTokens, isUnfinished).flatMap(({ feature, penalty: namePenalty }) => {
-      if (houseNumber && !gazetteer.streetFlags[feature]) return [];
+    return searchNames(nameTokens, isUnfinished).flatMap((match) => {
+      const { feature, alignment, penalty: namePenalty } = match;
+      // "Metro Saldanha" is not the "Metro Hostel" in Saldanha.
+      const isPartialName = hasLocality && nameTokens.length === 1 && alignment.omitted.keyword > 0;
+      if (!gazetteer.streetFlags[feature] && (houseNumber || isPartialName)) return [];
       const location = locateFeature(gazetteer, feature, houseNumber);
       const distance = hasLocality ? calculateRelativeDistance(localities, location.point) : 0;
       if (distance > 1) return [];
@@ -52,7 +55,10 @@ export function createStreetGeocoder(dataset: StreetDataset): Geocoder {
   }
 
   function findMatches(query: string): AddressMatch[] {
-    const { interpretations, abbreviatedTokens } = parseAddressQuery(query);
+    const { interpretations, abbreviatedTokens } = parseAddressQuery(
+      query,
+      localityIndex.isLocality,
+    );
     const searchNames = createNameSearch(nameIndex, abbreviatedTokens);
     const candidates = interpretations.flatMap((reading) => findCandidates(reading, searchNames));
     return disambiguateLabels(removeDuplicates(selectBestLocations(candidates).map(buildMatch)));

@@ -1,13 +1,13 @@
 import { groupBy } from '../../collections/groupBy';
 
-/** Each full word with its space-separated abbreviations, as `tokenizeAddress` spells them. */
+/** Each word with its abbreviations and English translations, as `tokenizeAddress` spells them. */
 type AbbreviationTable = Record<string, string>;
 
 const STREET_TYPES: AbbreviationTable = {
-  rua: 'r',
+  rua: 'r street',
   avenida: 'av ave avd avda aven avenue',
   travessa: 'tv trav trv tr',
-  praca: 'pc pca pr prc',
+  praca: 'pc pca pr prc square',
   praceta: 'pct pcta prct',
   largo: 'lg lgo lrg',
   calcada: 'cc calc cal cda',
@@ -66,11 +66,36 @@ const OTHER_WORDS: AbbreviationTable = {
   bairro: 'br bo',
   quinta: 'qta qt',
   urbanizacao: 'urb',
-  jardim: 'jd jard',
-  parque: 'pq',
+  jardim: 'jd jard garden',
+  parque: 'pq park',
   campo: 'cpo',
   hospital: 'hosp',
   primeiro: '1 1o',
+  aeroporto: 'airport',
+  castelo: 'castle',
+  elevador: 'lift elevator',
+  estacao: 'station',
+  estadio: 'stadium',
+  igreja: 'church',
+  mercado: 'market',
+  miradouro: 'viewpoint',
+  mosteiro: 'monastery',
+  museu: 'museum',
+  palacio: 'palace',
+  torre: 'tower',
+  universidade: 'univ university',
+};
+
+/** The numerals of kings and popes in street names. */
+const ROMAN_NUMERALS: AbbreviationTable = {
+  ii: '2',
+  iii: '3',
+  iv: '4',
+  vi: '6',
+  vii: '7',
+  xii: '12',
+  xxi: '21',
+  xxiii: '23',
 };
 
 /** The word at index `i` spells `i + 1`. */
@@ -86,12 +111,13 @@ export const UNIT_WORDS = new Set(
   splitWords(`andar piso rc cv cave subcave sobreloja loja lj esq esqo esquerdo esquerda dto dta dt
     drt drto dir direito direita frente frt fte ft tras traseiras apartamento apart apto apt ap
     porta sala bloco bl fracao fraccao primeiro segundo terceiro quarto quinto sexto setimo oitavo
-    floor flat left right`),
+    escritorio floor flat apartment unit suite room left right`),
 );
 
 const ABBREVIATION_PAIRS = [
   ...[STREET_TYPES, TITLES, OTHER_WORDS].flatMap(listPairs),
   ...NUMBER_WORDS.map((word, index) => ({ word, abbreviation: String(index + 1) })),
+  ...listPairs(ROMAN_NUMERALS),
 ];
 const PAIRS_BY_WORD = groupBy(ABBREVIATION_PAIRS, ({ word }) => word);
 const PAIRS_BY_ABBREVIATION = groupBy(ABBREVIATION_PAIRS, ({ abbreviation }) => abbreviation);
