@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
 import {
   calculateDistanceMeters,
   createStreetGeocoder,
@@ -8,29 +7,26 @@ import {
   loadNetwork,
   parseStreetDataset,
 } from '@bora/core';
-import { readExtract } from '../../scripts/build-streets/osm/readExtract';
 import { describeReference, getReferencePath } from '../support/referenceData';
 import { ADDRESS_FORMS, formatAddress, sampleEvenly } from '../support/streets/addressForms';
-import { runBuildStreets } from '../support/streets/runBuildStreets';
+import { compileExtract } from '../support/streets/compileExtract';
 
 const BUILD_TIMEOUT_MS = 180_000;
 const ADDRESSES_PER_FORM = 250;
 const FORM_NAMES = Object.keys(ADDRESS_FORMS);
 
-async function buildCity(fileName: string) {
-  const extractPath = getReferencePath(`osm/${fileName}`);
-  const source = await readExtract({ extractPath, reportProgress: () => {} });
-  const gzippedBytes = runBuildStreets(extractPath);
-  const dataset = parseStreetDataset(gunzipSync(gzippedBytes).toString());
+function buildCity(fileName: string) {
+  const { json, byteCount, addresses } = compileExtract(getReferencePath(`osm/${fileName}`));
+  const dataset = parseStreetDataset(json);
   return {
-    byteCount: gzippedBytes.length,
-    addresses: source.addresses,
+    byteCount,
+    addresses,
     router: createStreetRouter(dataset),
     geocoder: createStreetGeocoder(dataset),
   };
 }
 
-type City = Awaited<ReturnType<typeof buildCity>>;
+type City = ReturnType<typeof buildCity>;
 
 /** Each form gets a different sample of the addresses. */
 async function measureAccuracy({ addresses, geocoder }: City, formName: string): Promise<number> {
@@ -46,8 +42,8 @@ async function measureAccuracy({ addresses, geocoder }: City, formName: string):
 describeReference('Lisbon streets', () => {
   let lisbon: City;
 
-  beforeAll(async () => {
-    lisbon = await buildCity('lisbon.osm.pbf');
+  beforeAll(() => {
+    lisbon = buildCity('lisbon.osm.pbf');
   }, BUILD_TIMEOUT_MS);
 
   it('is at most 2 MB gzipped', () => {
@@ -89,6 +85,9 @@ describeReference('Lisbon streets', () => {
     ['R. Augusta', 'Rua Augusta'],
     ['rua agusta', 'Rua Augusta'],
     ['Gulbenkian', 'Jardim Gulbenkian'],
+    ['Fundação Gulbenkian, Av. de Berna 45A, 1067-001 Lisboa, Portugal', 'Avenida de Berna 45A'],
+    ['Rua da Rosa 100, Bairro Alto, Lisboa', 'Rua da Rosa 100'],
+    ['Belem Tower', 'Torre de Belém'],
   ])('resolves "%s" to %s', async (query, expectedLabel) => {
     const [match] = await lisbon.geocoder.findAddresses(query);
     expect(match.label).toBe(expectedLabel);
@@ -116,8 +115,8 @@ describeReference('Lisbon streets', () => {
 describeReference('Copenhagen streets, which have missing node references', () => {
   let copenhagen: City;
 
-  beforeAll(async () => {
-    copenhagen = await buildCity('copenhagen.osm.pbf');
+  beforeAll(() => {
+    copenhagen = buildCity('copenhagen.osm.pbf');
   }, BUILD_TIMEOUT_MS);
 
   it.each(FORM_NAMES)('resolves 95 %% of addresses typed %s to within 50 m', async (formName) => {

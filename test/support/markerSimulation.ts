@@ -1,22 +1,24 @@
 import {
   buildGeographicPaths,
-  calculatePlanarDistance,
   createPlanarProjection,
   getDirection,
+  groupBy,
+  HOUR_MS,
   loadNetwork,
   MOVE_DURATION_MS,
-  sampleTrackOffset,
-  sampleTrackPose,
   updateTrainMotions,
   type PlanarPoint,
   type TrainMotion,
   type TrainPosition,
 } from '@bora/core';
+// Called millions of times: each re-export on the way from '@bora/core' would add a getter call.
+import { calculatePlanarDistance } from '../../core/src/streets/projection';
+import { sampleTrackOffset } from '../../core/src/trains/motionSampling';
+import { sampleTrackPose } from '../../core/src/trains/trackPath';
 import { createRandom, type TrainStop } from '../../dev/simulator';
 import { NOW_MS } from './builders';
 import { createSimulatedFeed, type SimulatedPoll } from './simulatedFeed';
 
-const HOUR_MS = 3_600_000;
 const FRAME_MS = 1000 / 60;
 const DROP_PROBABILITY = 0.1;
 /** A late reply takes up to twice the poll interval, so half of them arrive out of order. */
@@ -91,10 +93,10 @@ function recordFrames(recording: Recording, motion: TrainMotion, startMs: number
 
 /** For each real stop, the time to the marker's nearest visit; infinite if it made none. */
 function listArrivalGapsSeconds({ stationVisits }: Recording, stops: TrainStop[]): number[] {
+  const visitGroups = groupBy(stationVisits, ({ trainId, stationId }) => `${trainId} ${stationId}`);
   return stops.map(({ trainId, stationId, arrivalMs }) => {
-    const gapsMs = stationVisits
-      .filter((visit) => visit.trainId === trainId && visit.stationId === stationId)
-      .map((visit) => Math.abs(visit.timeMs - arrivalMs));
+    const visits = visitGroups.get(`${trainId} ${stationId}`) ?? [];
+    const gapsMs = visits.map((visit) => Math.abs(visit.timeMs - arrivalMs));
     return Math.min(...gapsMs) / 1000;
   });
 }

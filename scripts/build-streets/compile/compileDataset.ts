@@ -1,4 +1,4 @@
-import { constants, gzipSync } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 import {
   createPlanarProjection,
   STREET_DATASET_FORMAT,
@@ -51,5 +51,5 @@ export function compileDataset(source: StreetSource): EncodedStreetDataset {
 }
 
 export function compressDataset(dataset: EncodedStreetDataset): Buffer {
-  return gzipSync(JSON.stringify(dataset), { level: constants.Z_BEST_COMPRESSION });
+  return gzipSync(JSON.stringify(dataset));
 }

@@ -1,12 +1,7 @@
-import {
-  groupBy,
-  type EncodedStreetDataset,
-  type PlanarPoint,
-  type PlanarProjection,
-} from '@bora/core';
+import { type EncodedStreetDataset, type PlanarPoint, type PlanarProjection } from '@bora/core';
 import type { SourceNode, SourcePath } from '../streetSource';
 import { findComponents } from './components';
-import { buildEdges, reverseEdge, type Edge } from './edges';
+import { buildEdges, groupEdgeEnds, reverseEdge, type Edge } from './edges';
 import { encodeDeltas, encodePoints } from './encodeColumns';
 
 /** A smaller component, such as the paths of a gated estate, would trap the walks that snap to it. */
@@ -32,7 +27,9 @@ export function compileGraph(
   const edges = allEdges
     .filter(({ source }) => indexByNodeId.has(source.id))
     .map((edge) => (getIndex(edge.source) <= getIndex(edge.target) ? edge : reverseEdge(edge)))
-    .sort((left, right) => getIndex(left.source) - getIndex(right.source));
+    .map((edge) => ({ edge, sourceIndex: getIndex(edge.source) }))
+    .sort((left, right) => left.sourceIndex - right.sourceIndex)
+    .map(({ edge }) => edge);
 
   return {
     nodes: encodePoints(nodes.map(projectPoint)),
@@ -45,9 +42,11 @@ export function compileGraph(
 }
 
 function findLargeComponents(edges: Edge[]): SourceNode[][] {
-  const edgesByNodeId = groupBy([...edges, ...edges.map(reverseEdge)], ({ source }) => source.id);
-  const components = findComponents([...edgesByNodeId.keys()], (nodeId) =>
-    edgesByNodeId.get(nodeId)!.map(({ target }) => target.id),
+  const endsByNodeId = groupEdgeEnds(edges);
+  const components = findComponents([...endsByNodeId.keys()], (nodeId) =>
+    endsByNodeId
+      .get(nodeId)!
+      .map(({ edge: { source, target } }) => (source.id === nodeId ? target.id : source.id)),
   ).sort((left, right) => right.length - left.length);
 
   const largestSize = components[0]?.length ?? 0;
@@ -57,7 +56,7 @@ function findLargeComponents(edges: Edge[]): SourceNode[][] {
   );
   return components
     .filter((nodeIds) => nodeIds.length >= minSize)
-    .map((nodeIds) => nodeIds.map((nodeId) => edgesByNodeId.get(nodeId)![0]!.source));
+    .map((nodeIds) => nodeIds.map((nodeId) => endsByNodeId.get(nodeId)![0]!.node));
 }
 
 /** Z-order keeps neighbours close in the columns, which makes deltas small and blocks compact. */

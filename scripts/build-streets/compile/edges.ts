@@ -37,10 +37,16 @@ export function reverseEdge({ source, target, shapeNodes, isSteps }: Edge): Edge
   return { source: target, target: source, shapeNodes: [...shapeNodes].reverse(), isSteps };
 }
 
+/** Both ends of every edge, keyed by node id. */
+export function groupEdgeEnds(edges: Edge[]): Map<number, { edge: Edge; node: SourceNode }[]> {
+  const sourceEnds = edges.map((edge) => ({ edge, node: edge.source }));
+  const targetEnds = edges.map((edge) => ({ edge, node: edge.target }));
+  return groupBy([...sourceEnds, ...targetEnds], ({ node }) => node.id);
+}
+
 /** Joins two edges of the same kind at each node that no other edge touches. */
 function mergeChains(edges: Edge[]): Edge[] {
-  const ends = edges.flatMap((edge) => [edge.source, edge.target].map((node) => ({ edge, node })));
-  const endsByNodeId = groupBy(ends, ({ node }) => node.id);
+  const endsByNodeId = groupEdgeEnds(edges);
   const remainingEdges = new Set(edges);
 
   function extendTarget(edge: Edge): Edge {

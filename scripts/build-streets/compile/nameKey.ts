@@ -3,6 +3,9 @@ import { classifyWord, expandAbbreviation, listSingleEdits, tokenizeName } from 
 /** "Rua A" and "Rua B" are one edit apart, and different streets. */
 const MIN_CORRECTABLE_KEY_LENGTH = 6;
 
+/** Every address and place is compared with each street around it. */
+const keyCache = new Map<string, string>();
+
 function listWords(name: string) {
   const tokens = tokenizeName(name);
   return tokens.map((token, index) => ({
@@ -13,8 +16,13 @@ function listWords(name: string) {
 
 /** Equal for spellings of one name: "Av. 5 de Outubro" and "Avenida Cinco Outubro". */
 export function buildNameKey(name: string): string {
-  const words = listWords(name).filter(({ wordClass }) => wordClass !== 'stopWord');
-  return words.map(({ word }) => word).join('');
+  let key = keyCache.get(name);
+  if (key === undefined) {
+    const words = listWords(name).filter(({ wordClass }) => wordClass !== 'stopWord');
+    key = words.map(({ word }) => word).join('');
+    keyCache.set(name, key);
+  }
+  return key;
 }
 
 /** True when the names differ only in street type, titles and at most one typo. */

@@ -1,4 +1,9 @@
-import { calculatePlanarDistance, findNearestSegmentPoint, type PlanarPoint } from '@bora/core';
+import {
+  calculateMedian,
+  calculatePlanarDistance,
+  findNearestSegmentPoint,
+  type PlanarPoint,
+} from '@bora/core';
 import Flatbush from 'flatbush';
 import { findComponents } from './components';
 
@@ -11,53 +16,37 @@ interface Shape {
 export type ProximitySearch<T> = (point: PlanarPoint, radiusMeters: number) => T[];
 
 export function createProximitySearch<T extends Shape>(shapes: T[]): ProximitySearch<T> {
-  const segments = shapes.flatMap((shape) =>
-    shape.points.map((start, index) => ({ shape, start, end: shape.points[index + 1] ?? start })),
-  );
-  if (segments.length === 0) return () => [];
-
-  const tree = new Flatbush(segments.length);
-  for (const { start, end } of segments) {
-    const xs = [start.x, end.x];
-    const ys = [start.y, end.y];
-    tree.add(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));
-  }
-  tree.finish();
-
-  return (point, radiusMeters) => {
-    const { x, y } = point;
-    const nearbyShapes = tree
-      .search(x - radiusMeters, y - radiusMeters, x + radiusMeters, y + radiusMeters)
-      .map((index) => {
-        const { shape, start, end } = segments[index]!;
-        const nearestPoint = findNearestSegmentPoint(point, start, end);
-        return { shape, distanceMeters: calculatePlanarDistance(point, nearestPoint) };
-      })
+  if (shapes.length === 0) return () => [];
+  const tree = buildShapeTree(shapes);
+  return (point, radiusMeters) =>
+    tree
+      .search(...calculateBounds([point], radiusMeters))
+      .map((index) => ({ index, distanceMeters: calculateShapeDistance(shapes[index]!, point) }))
       .filter(({ distanceMeters }) => distanceMeters <= radiusMeters)
-      .sort((left, right) => left.distanceMeters - right.distanceMeters);
-    return [...new Set(nearbyShapes.map(({ shape }) => shape))];
-  };
+      .sort((left, right) => left.distanceMeters - right.distanceMeters)
+      .map(({ index }) => shapes[index]!);
 }
 
 /** Single-linkage clustering: shapes at most `maxGapMeters` apart share a cluster. */
 export function clusterShapes<T extends Shape>(shapes: T[], maxGapMeters: number): T[][] {
   if (shapes.length === 1) return [shapes];
-  const findNearbyShapes = createProximitySearch(shapes);
-  const neighboursByShape = new Map(shapes.map((shape) => [shape, new Set<T>()]));
-  for (const shape of shapes) {
-    for (const other of shape.points.flatMap((point) => findNearbyShapes(point, maxGapMeters))) {
-      neighboursByShape.get(shape)!.add(other);
-      neighboursByShape.get(other)!.add(shape);
-    }
-  }
-  return findComponents(shapes, (shape) => [...neighboursByShape.get(shape)!]);
+  const tree = buildShapeTree(shapes);
+  const hasPointNear = ({ points }: T, other: T) =>
+    points.some((point) => calculateShapeDistance(other, point) <= maxGapMeters);
+  return findComponents(shapes, (shape, visitedShapes) =>
+    tree
+      .search(...calculateBounds(shape.points, maxGapMeters))
+      .map((index) => shapes[index]!)
+      .filter((other) => !visitedShapes.has(other))
+      .filter((other) => hasPointNear(shape, other) || hasPointNear(other, shape)),
+  );
 }
 
 /** The one of `points` that is nearest to their median, so an outlier does not move it. */
 export function findCentralPoint(points: PlanarPoint[]): PlanarPoint {
   const median = {
-    x: findMedian(points.map(({ x }) => x)),
-    y: findMedian(points.map(({ y }) => y)),
+    x: calculateMedian(points.map(({ x }) => x)),
+    y: calculateMedian(points.map(({ y }) => y)),
   };
   return points.reduce((nearest, point) =>
     calculatePlanarDistance(point, median) < calculatePlanarDistance(nearest, median)
@@ -66,6 +55,27 @@ export function findCentralPoint(points: PlanarPoint[]): PlanarPoint {
   );
 }
 
-function findMedian(values: number[]): number {
-  return values.sort((left, right) => left - right)[Math.floor(values.length / 2)]!;
+function buildShapeTree(shapes: Shape[]): Flatbush {
+  const tree = new Flatbush(shapes.length);
+  for (const { points } of shapes) tree.add(...calculateBounds(points, 0));
+  tree.finish();
+  return tree;
+}
+
+function calculateBounds(points: PlanarPoint[], marginMeters: number) {
+  const xs = points.map(({ x }) => x);
+  const ys = points.map(({ y }) => y);
+  return [
+    Math.min(...xs) - marginMeters,
+    Math.min(...ys) - marginMeters,
+    Math.max(...xs) + marginMeters,
+    Math.max(...ys) + marginMeters,
+  ] as const;
+}
+
+function calculateShapeDistance({ points }: Shape, point: PlanarPoint): number {
+  return points.reduce((minMeters, start, index) => {
+    const nearestPoint = findNearestSegmentPoint(point, start, points[index + 1] ?? start);
+    return Math.min(minMeters, calculatePlanarDistance(point, nearestPoint));
+  }, Infinity);
 }

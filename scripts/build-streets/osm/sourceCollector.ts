@@ -22,14 +22,17 @@ export function createSourceCollector(): SourceCollector {
   const nodeById = new Map<number, SourceNode>();
   const centreByWayId = new Map<number, Coordinates>();
   const impassableNodeIds = new Set<number>();
+  let nextNodeId = 0;
 
   function addNode({ id, lat, lon, tags }: OsmNode): void {
     if (nodeById.size === MAX_NODE_COUNT) {
       throw new Error(`more than ${MAX_NODE_COUNT} nodes: pass --bbox to select one city`);
     }
-    nodeById.set(id, { id, lat, lon });
+    // OpenStreetMap ids exceed 32 bits, which makes them slow keys for the compiler's maps.
+    const node = { id: nextNodeId++, lat, lon };
+    nodeById.set(id, node);
     if (!tags) return;
-    if (isImpassableNode(tags)) impassableNodeIds.add(id);
+    if (isImpassableNode(tags)) impassableNodeIds.add(node.id);
     addPointFeatures(source, tags, { lat, lon });
   }
 
