@@ -1,6 +1,9 @@
-import { calculateMedian, type Direction } from '@bora/core';
+import { calculateDistanceMeters, calculateMedian, type Direction } from '@bora/core';
 import type { RouteRow } from './gtfsSchemas';
 import type { Trip } from './readTimetable';
+
+/** Far longer than any metro segment: beyond it, coordinates are swapped, zero or mistyped. */
+const MAX_SEGMENT_METERS = 20_000;
 
 export interface DirectionTrips {
   direction: Direction;
@@ -9,6 +12,20 @@ export interface DirectionTrips {
 
 function listStationIds(trip: Trip): string[] {
   return trip.stopTimes.map(({ station }) => station.stop_id);
+}
+
+function validateCoordinates({ stopTimes }: Trip): void {
+  for (const [index, { station: to }] of stopTimes.slice(1).entries()) {
+    const from = stopTimes[index]!.station;
+    const distanceMeters = calculateDistanceMeters(
+      { lat: from.stop_lat, lon: from.stop_lon },
+      { lat: to.stop_lat, lon: to.stop_lon },
+    );
+    if (distanceMeters <= MAX_SEGMENT_METERS) continue;
+    throw new Error(
+      `${from.location} or ${to.location}: stop_lat and stop_lon put adjacent stations ${Math.round(distanceMeters / 1000)} km apart`,
+    );
+  }
 }
 
 /** The longest trip's stations, western end first: direction_id flips between feed versions. */
@@ -21,6 +38,7 @@ function findStationOrder(route: RouteRow, trips: Trip[]): string[] {
       `${route.location}: route_id "${route.route_id}" has no trip in the latest period of calendar.txt`,
     );
   }
+  validateCoordinates(longestTrip);
   const longitudes = longestTrip.stopTimes.map(({ station }) => station.stop_lon);
   const stationIds = listStationIds(longestTrip);
   return longitudes[0]! <= longitudes.at(-1)! ? stationIds : stationIds.reverse();

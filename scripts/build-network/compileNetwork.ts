@@ -2,22 +2,28 @@ import type { Direction, Network, NetworkLine, Station } from '@bora/core';
 import { compileDirections } from './compileDirections';
 import { compileDaySchedule } from './compileSchedule';
 import type { RouteRow, StopRow } from './gtfsSchemas';
-import type { GtfsFiles } from './gtfsTable';
 import type { NetworkOverrides } from './overrides';
-import { readTimetable } from './readTimetable';
+import type { Timetable } from './readTimetable';
+
+const SHORT_NAME_LENGTH = 2;
 
 function compileLine(route: RouteRow, overrides: NetworkOverrides): NetworkLine {
-  const colours = overrides.lineColours[route.route_id];
-  if (!colours) {
+  const name = route.route_long_name ?? route.route_short_name;
+  if (!name) throw new Error(`${route.location}: route_long_name or route_short_name is required`);
+
+  const feedColours = { colour: route.route_color, textColour: route.route_text_color };
+  const { colour, textColour } = overrides.lineColours[route.route_id] ?? feedColours;
+  if (!colour) {
     throw new Error(
-      `${route.location}: route_id "${route.route_id}" needs lineColours in overrides.ts`,
+      `${route.location}: route_id "${route.route_id}" needs lineColours in overrides.ts, or a route_color`,
     );
   }
   return {
     id: route.route_id,
-    name: route.route_long_name,
-    shortName: route.route_short_name,
-    ...colours,
+    name,
+    shortName: route.route_short_name ?? name.slice(0, SHORT_NAME_LENGTH),
+    colour,
+    textColour,
     state: 'normal',
     noticeIds: [],
   };
@@ -45,9 +51,7 @@ function compileStation(
   };
 }
 
-export function compileNetwork(files: GtfsFiles, overrides: NetworkOverrides): Network {
-  const { routes, trips } = readTimetable(files);
-  routes.sort((left, right) => left.route_id.localeCompare(right.route_id, 'en'));
+export function compileNetwork({ routes, trips }: Timetable, overrides: NetworkOverrides): Network {
   const directionTrips = routes.flatMap((route) => compileDirections(route, trips));
   const directions = directionTrips.map(({ direction }) => direction);
   const servedStops = new Set(

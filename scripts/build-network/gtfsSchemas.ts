@@ -20,12 +20,20 @@ const nameSchema = z
   .regex(/^\P{Cc}+$/u)
   .normalize();
 
+/** `rrggbb` to `#RRGGBB`. */
+const colourSchema = z
+  .string()
+  .regex(/^[\da-f]{6}$/i)
+  .transform((colour) => `#${colour.toUpperCase()}`);
+
 const flagSchema = z.enum(['0', '1']).transform((flag) => flag === '1');
 
 export const routeRowSchema = z.object({
   route_id: z.string(),
-  route_short_name: nameSchema,
-  route_long_name: nameSchema,
+  route_short_name: nameSchema.optional(),
+  route_long_name: nameSchema.optional(),
+  route_color: colourSchema.optional(),
+  route_text_color: colourSchema.default('#000000'),
 });
 export type RouteRow = Located<z.output<typeof routeRowSchema>>;
 

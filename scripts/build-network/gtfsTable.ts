@@ -46,6 +46,7 @@ export function readTable<Schema extends z.ZodObject>(
   files: GtfsFiles,
   fileName: string,
   rowSchema: Schema,
+  shouldReadRow: (fields: Partial<Record<string, string>>) => boolean = () => true,
 ): Located<z.output<Schema>>[] {
   const bytes = files[fileName];
   if (!bytes) throw new Error(`${fileName}: file is missing from the archive`);
@@ -54,13 +55,14 @@ export function readTable<Schema extends z.ZodObject>(
   const columns = header?.record ?? [];
   validateColumns(fileName, columns, rowSchema);
 
-  return records.map(({ record, info }) => {
+  return records.flatMap(({ record, info }) => {
     const location = `${fileName} row ${info.lines}`;
     const fields = Object.fromEntries(
       columns.map((column, index) => [column, record[index] || undefined]),
     );
+    if (!shouldReadRow(fields)) return [];
     const result = rowSchema.safeParse(fields);
-    if (result.success) return { ...result.data, location };
+    if (result.success) return [{ ...result.data, location }];
 
     const column = String(result.error.issues[0]?.path[0]);
     throw new Error(`${location}: ${column} is invalid, received "${fields[column] ?? ''}"`);

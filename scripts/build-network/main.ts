@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { compileNetwork } from './compileNetwork';
 import { readGtfsArchive, writeNetwork } from './networkFiles';
 import { NETWORK_OVERRIDES } from './overrides';
+import { readTimetable } from './readTimetable';
 
 const USAGE = 'Usage: npm run build:network -- <gtfs.zip> [--output <file>]';
 const DEFAULT_OUTPUT_PATH = 'core/src/network/network.json';
@@ -14,7 +15,7 @@ function buildNetwork(): void {
   const [archivePath] = positionals;
   if (archivePath === undefined || positionals.length > 1) throw new Error(USAGE);
 
-  const network = compileNetwork(readGtfsArchive(archivePath), NETWORK_OVERRIDES);
+  const network = compileNetwork(readTimetable(readGtfsArchive(archivePath)), NETWORK_OVERRIDES);
   writeNetwork(network, values.output);
   console.log(
     `Wrote ${values.output}: ${network.lines.length} lines, ${network.stations.length} stations`,

@@ -13,7 +13,10 @@ import {
 import { indexRows, readTable, resolveReference, type GtfsFiles } from './gtfsTable';
 import { readServices } from './readServices';
 
-export interface StopTime {
+/** Entrances, pathway nodes and boarding areas, which may lack a name and coordinates. */
+const PATHWAY_LOCATION_TYPES = ['2', '3', '4'];
+
+interface StopTime {
   station: StopRow;
   arrivalSeconds: number;
 }
@@ -32,7 +35,12 @@ export interface Timetable {
 
 /** Maps every stop id to its station: a platform's parent, or the stop itself. */
 function readStationsByStopId(files: GtfsFiles): Map<string, StopRow> {
-  const stops = readTable(files, 'stops.txt', stopRowSchema);
+  const stops = readTable(
+    files,
+    'stops.txt',
+    stopRowSchema,
+    ({ location_type = '0' }) => !PATHWAY_LOCATION_TYPES.includes(location_type),
+  );
   const stopsById = indexRows(stops, 'stop_id');
   return new Map(
     stops.map((stop) => [
@@ -99,7 +107,9 @@ export function readTimetable(files: GtfsFiles): Timetable {
     };
   });
   return {
-    routes: [...routesById.values()],
+    routes: [...routesById.values()].sort((left, right) =>
+      left.route_id.localeCompare(right.route_id, 'en'),
+    ),
     trips: trips.filter((trip) => trip.dayTypes.length > 0),
   };
 }

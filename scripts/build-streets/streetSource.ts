@@ -16,7 +16,7 @@ export interface Named {
 }
 
 /** One way of a street; a street usually has many. */
-export interface SourceStreetWay extends Named {
+interface SourceStreetWay extends Named {
   nodes: Coordinates[];
 }
 
@@ -36,7 +36,7 @@ export interface SourceLocality extends Named, Coordinates {
   kind: Locality['kind'];
 }
 
-export interface SourceEntrance extends Coordinates {
+interface SourceEntrance extends Coordinates {
   name?: string;
 }
 

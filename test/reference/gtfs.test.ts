@@ -5,7 +5,7 @@ import { MAX_BAND_ERROR_SECONDS } from '../../scripts/build-network/compileSched
 import { readTable } from '../../scripts/build-network/gtfsTable';
 import { readGtfsArchive } from '../../scripts/build-network/networkFiles';
 import { NETWORK_OVERRIDES } from '../../scripts/build-network/overrides';
-import { readTimetable } from '../../scripts/build-network/readTimetable';
+import { readTimetable, type Timetable } from '../../scripts/build-network/readTimetable';
 import { describeReference, getReferencePath } from '../support/referenceData';
 
 const EXPECTED_STATION_ORDERS = [
@@ -20,12 +20,18 @@ function readFeed(version: string) {
 }
 
 function compileFeed(version: string): Network {
-  return compileNetwork(readFeed(version), NETWORK_OVERRIDES);
+  return compileNetwork(readTimetable(readFeed(version)), NETWORK_OVERRIDES);
 }
 
 describeReference("the operator's GTFS", () => {
+  let newestTimetable: Timetable;
+
+  beforeAll(() => {
+    newestTimetable = readTimetable(readFeed('2026-09'));
+  });
+
   it('compiles the newest version to the bundled network', () => {
-    expect(compileFeed('2026-09')).toEqual(loadNetwork());
+    expect(compileNetwork(newestTimetable, NETWORK_OVERRIDES)).toEqual(loadNetwork());
   });
 
   it('compiles the older version to the same station order', () => {
@@ -56,7 +62,7 @@ describeReference("the operator's GTFS", () => {
     const network = loadNetwork();
     const mondayStartMs = Date.parse('2027-01-11T00:00:00Z');
     const toleranceMs = MAX_BAND_ERROR_SECONDS * 1000;
-    const errorsMs = readTimetable(readFeed('2026-09')).trips.flatMap((trip) => {
+    const errorsMs = newestTimetable.trips.flatMap((trip) => {
       const directionId = `${trip.route_id}-${trip.stopTimes.at(-1)!.station.stop_id}`;
       if (!trip.dayTypes.includes('weekday') || !network.schedules.weekday[directionId]) return [];
       return trip.stopTimes.slice(0, -1).map(({ station, arrivalSeconds }) => {

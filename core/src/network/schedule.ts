@@ -60,6 +60,14 @@ function calculateNetworkHours(daySchedule: DaySchedule): ServiceHours {
   };
 }
 
+const networkHoursCache = new WeakMap<DaySchedule, ServiceHours>();
+
+function getNetworkHours(daySchedule: DaySchedule): ServiceHours {
+  const hours = networkHoursCache.get(daySchedule) ?? calculateNetworkHours(daySchedule);
+  networkHoursCache.set(daySchedule, hours);
+  return hours;
+}
+
 /** The index of the band that contains `seconds`; -1 before the first train. */
 function findBandIndex(bands: HeadwayBand[], seconds: number): number {
   return bands.findLastIndex((band) => band[0] <= seconds);
@@ -77,7 +85,7 @@ export function getServiceWindow(
 
 /** Like `getServiceWindow`, over all platforms: the metro is closed while nowMs < firstTrainMs. */
 export function getNetworkServiceWindow(network: Network, nowMs: number): ServiceWindow {
-  return convertToServiceWindow(findServiceDay(network, nowMs, calculateNetworkHours));
+  return convertToServiceWindow(findServiceDay(network, nowMs, getNetworkHours));
 }
 
 /** The scheduled interval between trains that reach the terminus; null outside service hours. */

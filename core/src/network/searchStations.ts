@@ -2,6 +2,9 @@ import type { Station } from '../models';
 import { normalizeText } from '../text/normalizeText';
 import type { Network } from './networkTypes';
 
+/** What riders add to a name, as in "estação do Rossio" and "Saldanha metro station". */
+const DESCRIPTOR_PATTERN = /^((estacao|metro) (d[aeo] )?)+|( (metro|station))+$/g;
+
 /** 0 for the closest kind of match, -1 for no match. Spaces are ignored: "entrecampos" matches. */
 function calculateMatchRank(stationName: string, queryWords: string[]): number {
   const nameWords = normalizeText(stationName).split(' ');
@@ -17,7 +20,7 @@ function calculateMatchRank(stationName: string, queryWords: string[]): number {
 
 /** Stations whose name matches `query`, best first, ignoring case, accents and punctuation. */
 export function searchStations(network: Network, query: string): Station[] {
-  const normalizedQuery = normalizeText(query);
+  const normalizedQuery = normalizeText(query).replace(DESCRIPTOR_PATTERN, '');
   if (normalizedQuery === '') return [];
 
   const queryWords = normalizedQuery.split(' ');

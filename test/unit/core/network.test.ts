@@ -63,6 +63,8 @@ describe('searchStations', () => {
     ['chiado', 'BC'],
     ['entrecampos', 'EC'],
     [' marques ', 'MP'],
+    ['estação de metro do Rossio', 'RO'],
+    ['Saldanha metro station', 'SA'],
   ])('ranks the station first for "%s"', (query, expectedId) => {
     expect(searchStations(network, query)[0].id).toBe(expectedId);
   });

@@ -1,6 +1,7 @@
 import { getStation } from '@bora/core';
 import { compileNetwork } from '../../../scripts/build-network/compileNetwork';
 import { NETWORK_OVERRIDES } from '../../../scripts/build-network/overrides';
+import { readTimetable } from '../../../scripts/build-network/readTimetable';
 import {
   buildGtfsTables,
   buildTrip,
@@ -11,7 +12,7 @@ import {
 const FIRST_TRAIN_SECONDS = 6.5 * 3600;
 
 function compileTables(tables = buildGtfsTables(), overrides = NETWORK_OVERRIDES) {
-  return compileNetwork(encodeGtfsTables(tables), overrides);
+  return compileNetwork(readTimetable(encodeGtfsTables(tables)), overrides);
 }
 
 function compileWeekdaySchedule(extraTrips: TripFixture[]) {
@@ -43,6 +44,27 @@ describe('compileNetwork', () => {
     };
     const network = compileTables(buildGtfsTables(), overrides);
     expect(getStation(network, 'M')).toMatchObject({ name: 'Centro', depthMeters: 30 });
+  });
+
+  it("takes a new line's colour from the feed", () => {
+    const routes = 'route_id,route_long_name,route_color\nA,Violeta,b58cd9';
+    const overrides = { ...NETWORK_OVERRIDES, lineColours: {} };
+    const { lines } = compileTables({ ...buildGtfsTables(), 'routes.txt': routes }, overrides);
+    expect(lines).toMatchObject([{ colour: '#B58CD9', textColour: '#000000' }]);
+  });
+
+  it.each([
+    ['short', ',Azul', 'Azul'],
+    ['long', 'Az,', 'Az'],
+  ])('names a line that has no %s name', (_, names, expectedName) => {
+    const { lines } = compileEditedTable('routes.txt', 'Az,Azul', names);
+    expect(lines).toMatchObject([{ name: expectedName, shortName: 'Az' }]);
+  });
+
+  it('ignores a pathway node without a name or coordinates', () => {
+    const tables = buildGtfsTables();
+    const stops = `location_type,${tables['stops.txt'].replaceAll('\n', '\n,')}\n3,N,,,,M`;
+    expect(compileTables({ ...tables, 'stops.txt': stops })).toEqual(compileTables());
   });
 
   it.each([
@@ -105,6 +127,8 @@ describe('a broken feed', () => {
     ['stops.txt', /,/g, ';', 'missing from the comma-separated header "stop_id;stop_name'],
     ['stops.txt', 'Oeste', 'Oes\tte', 'stops.txt row 2: stop_name is invalid'],
     ['stops.txt', '38.7', '', 'stops.txt row 2: stop_lat is invalid'],
+    ['stops.txt', '38.7,-9.2', '0,0', 'stops.txt row 2 or stops.txt row 3: stop_lat and stop_lon'],
+    ['routes.txt', 'Az,Azul', ',', 'routes.txt row 2: route_long_name or route_short_name'],
     ['stops.txt', 'E,Este', 'W,Este', 'stops.txt row 5: stop_id "W" is duplicated'],
     ['trips.txt', 'daily', 'never', 'trips.txt row 2: service_id "never" is not defined'],
     ['calendar.txt', '20261231', '20261331', 'calendar.txt row 2: end_date is invalid'],
@@ -133,7 +157,7 @@ describe('a broken feed', () => {
     expect(() => compileTables(tables)).toThrow('frequencies.txt row 2');
   });
 
-  it('is refused when a line has no colour override', () => {
+  it('is refused when a line has no colour in the feed or the overrides', () => {
     const overrides = { ...NETWORK_OVERRIDES, lineColours: {} };
     expect(() => compileTables(buildGtfsTables(), overrides)).toThrow('"A" needs lineColours');
   });
