@@ -8,6 +8,5 @@ export * from './network';
 export * from './streets';
 export * from './text/normalizeText';
 export * from './time';
-export * from './time/nextOccurrence';
 export * from './trains';
 export * from './trips';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { walkEstimateSchema } from './streets';
 
 /** Listed by the operator at the station, projected from upstream, or estimated from headways. */
-export const departureSourceSchema = z.enum(['listed', 'projected', 'scheduled']);
+const departureSourceSchema = z.enum(['listed', 'projected', 'scheduled']);
 export type DepartureSource = z.infer<typeof departureSourceSchema>;
 
 const baseLegSchema = z.object({
@@ -34,7 +34,7 @@ const rideLegSchema = baseLegSchema.extend({
 });
 export type RideLeg = z.infer<typeof rideLegSchema>;
 
-export const legSchema = z.discriminatedUnion('type', [
+const legSchema = z.discriminatedUnion('type', [
   walkLegSchema,
   rideLegSchema,
   baseLegSchema.extend({ type: z.literal('wait') }),
@@ -43,7 +43,7 @@ export const legSchema = z.discriminatedUnion('type', [
 export type Leg = z.infer<typeof legSchema>;
 
 export const routeSchema = z.object({
-  /** Names the directions and stations, so it is the same for any train on that path. */
+  /** Names the lines and stations, so it is the same for any train on that path. */
   id: z.string(),
   /** A walk, then a wait and a ride for each train with transfers between them, then a walk. */
   legs: z.array(legSchema),

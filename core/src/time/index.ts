@@ -1,2 +1,3 @@
 export * from './dayType';
 export * from './localTime';
+export * from './nextOccurrence';

@@ -13,7 +13,7 @@ export interface TrackMove {
 
 /** One marker. It is plain data, so that it can be copied to the UI thread. */
 export interface TrainMotion extends TrackMove {
-  /** Unique even while a train fades out in one place and in at another. */
+  /** Unique even while a train fades out at one offset and in at another. */
   markerId: string;
   /** The newest observation of the train. */
   position: TrainPosition;

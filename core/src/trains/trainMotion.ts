@@ -20,7 +20,7 @@ interface Target {
   timeMs: number;
 }
 
-/** The train's place at the end of the interval, or at its arrival if it stops before then. */
+/** The train's offset at the end of the interval, or at its arrival if it stops before then. */
 function calculateTarget(direction: Direction, position: TrainPosition, nowMs: number): Target {
   const intervalEndMs = nowMs + MOVE_DURATION_MS;
   const offset = estimateTrackOffset(direction, position, intervalEndMs);

@@ -6,12 +6,17 @@ const MAX_ALTERNATIVE_DELAY_MS = 12 * 60_000;
 /** Each ride beyond the best journey's count uses this much of that allowance. */
 const EXTRA_RIDE_PENALTY_MS = 6 * 60_000;
 /** Each second of walking beyond the best journey's uses this much of it. */
-const EXTRA_WALK_PENALTY_MS = 500;
+const EXTRA_WALK_PENALTY_MS = 1000;
 /** A slower journey that only adds rides to another must save this much walking. */
 const MIN_WALK_SAVING_SECONDS = 300;
 
 function getWalkSeconds({ accessWalk, egressWalk }: Journey): number {
   return accessWalk.seconds + egressWalk.seconds;
+}
+
+/** Orders journeys of equal cost: a transfer beats a much longer walk to the same train. */
+function calculateEffortSeconds(journey: Journey): number {
+  return getWalkSeconds(journey) + journey.rides.length * MIN_WALK_SAVING_SECONDS;
 }
 
 function hasRepeatedStation({ accessWalk, rides }: Journey): boolean {
@@ -45,9 +50,8 @@ export function selectJourneys(
     .sort(
       (left, right) =>
         getCostMs(left) - getCostMs(right) ||
-        left.rides.length - right.rides.length ||
-        getEndMs(left) - getEndMs(right) ||
-        getWalkSeconds(left) - getWalkSeconds(right),
+        calculateEffortSeconds(left) - calculateEffortSeconds(right) ||
+        getEndMs(left) - getEndMs(right),
     );
   if (!bestJourney) return [];
 

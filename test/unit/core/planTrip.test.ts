@@ -133,6 +133,25 @@ describe('choosing routes', () => {
     expect(routes).toHaveLength(expectedCount);
   });
 
+  function planToGreenTrain(secondsByStationId: Record<string, number>): string[] {
+    const routes = planRoutes('OL', 'AN', {
+      accessWalks: buildWalks(secondsByStationId),
+      arrivals: [buildArrival({ etaSeconds: 1500 })],
+    });
+    return routes.map(({ id }) => id);
+  }
+
+  it.each([
+    [400, 'AM-C-AN'],
+    [900, 'OL-D-AM_AM-C-AN'],
+  ])('with a %i s walk to the connecting train prefers %s', (walkSeconds, expectedRouteId) => {
+    expect(planToGreenTrain({ OL: 300, AM: walkSeconds })[0]).toBe(expectedRouteId);
+  });
+
+  it('does not offer 15 min more walking for the same arrival', () => {
+    expect(planToGreenTrain({ OL: 300, AM: 1200 })).toEqual(['OL-D-AM_AM-C-AN']);
+  });
+
   it('does not offer one line again from another station', () => {
     expect(planRoutes('AM', 'CS', { accessWalks: buildWalks({ AM: 300, AR: 320 }) })).toHaveLength(
       1,

@@ -4,8 +4,8 @@ import { buildConnectors, buildSameEdgePath, calculateLevelCost, type Path } fro
 import type { ShortestPathTree } from './shortestPathTree';
 import { getComponentIndex, type StreetGraph } from './streetGraph';
 
-/** A place to leave the graph, from which the walk goes straight to the destination's point. */
-export interface AccessPoint {
+/** A point at which to leave the graph and go straight to the destination's point. */
+interface AccessPoint {
   snap: EdgeSnap;
   name?: string;
 }
