@@ -1,18 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 import { themes } from '@/constants/theme';
-import { useAlertsStore } from '@/stores/alertsStore';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { TEST_ADDRESS } from '../fakes/fakeStreets';
+import { getStoredAlerts } from '../support/app/storedAlerts';
+import { pressControl, typeText } from '../support/app/testApp';
 import { buildArrival, formatTestTime, NOW_MS } from '../support/builders';
-import { pressControl, typeText } from '../support/testApp';
 import { setUpAcceptanceStack } from './support/acceptanceStack';
 
 const ALAMEDA_URL = 'bora://station/AM';
 const NO_FAVORITES = 'Add a favourite by tapping the star on a station';
 
 const stack = setUpAcceptanceStack();
-
-const getAlerts = () => useAlertsStore.getState().alerts;
 
 function openAlamedaWithTrain(etaSeconds: number) {
   return stack.launchApp(ALAMEDA_URL, ['setArrivals', [buildArrival({ etaSeconds })]]);
@@ -27,7 +25,7 @@ async function setAlert() {
   await pressControl(/^Leave-now alert/);
   await pressControl('Set alert');
   await stack.waitForReplies();
-  return getAlerts()[0];
+  return getStoredAlerts()[0];
 }
 
 async function chooseTestAddress() {
@@ -94,7 +92,8 @@ describe('acceptance check', () => {
 
     await pressControl(/^Leave-now alert/);
 
-    expect(screen.getByText("This train can't be reached — pick a later one")).toBeVisible();
+    // Not `toBeVisible`: it reads a sheet's initial opacity, 0 on Android, and not the animated one.
+    expect(screen.getByText("This train can't be reached — pick a later one")).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Set alert' })).toBeNull();
     expect(stack.app.relay.countRequests('/alerts')).toBe(0);
   });
@@ -124,8 +123,8 @@ describe('acceptance check', () => {
     await stack.sendCommand('waitForAlertState', id, 'updated');
     await stack.advanceSeconds(15);
 
-    expect(getAlerts()).toMatchObject([{ leaveAt: formatTestTime(480), state: 'updated' }]);
-    expect(screen.getByText('08:10')).toBeVisible();
+    expect(getStoredAlerts()).toMatchObject([{ leaveAt: formatTestTime(480), state: 'updated' }]);
+    expect(screen.getByText('08:10')).toBeOnTheScreen();
   });
 
   it('9. Offline', async () => {

@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { act } from '@testing-library/react-native';
-import { advanceTime, createTestApp } from '../../support/testApp';
+import { advanceTime, createTestApp, type TestApp } from '../../support/app/testApp';
 import type { CommandName } from './relayProcess';
 
 const OPERATOR_POLL_INTERVAL_SECONDS = 5;
@@ -44,7 +44,7 @@ export function setUpAcceptanceStack() {
   }
 
   const stack = {
-    app: undefined as unknown as ReturnType<typeof createTestApp>,
+    app: undefined as unknown as TestApp,
     sendCommand,
     waitForReplies,
 

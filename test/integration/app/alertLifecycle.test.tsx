@@ -5,9 +5,10 @@ import { REQUEST_TIMEOUT_MS } from '@/services/relay/relayClient';
 import { storeRoute } from '@/stores/routesStore';
 import { TEST_ADDRESS } from '../../fakes/fakeStreets';
 import { buildPushPayload } from '../../support/alertBuilders';
-import { createAlertTestApp, getStoredAlerts } from '../../support/alertTestApp';
+import { createAlertTestApp } from '../../support/app/alertTestApp';
+import { getStoredAlerts } from '../../support/app/storedAlerts';
+import { advanceTime, pressControl } from '../../support/app/testApp';
 import { buildArrival, formatTestTime } from '../../support/builders';
-import { advanceTime, pressControl } from '../../support/testApp';
 import { buildTripQuery } from '../../support/tripBuilders';
 
 describe('the alert card', () => {

@@ -3,8 +3,8 @@ import { selectAddressOrigin } from '@/stores/originStore';
 import { usePlacesStore } from '@/stores/placesStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { TEST_ADDRESS } from '../../fakes/fakeStreets';
-import { createAlertTestApp } from '../../support/alertTestApp';
-import { pressControl, typeText } from '../../support/testApp';
+import { createAlertTestApp } from '../../support/app/alertTestApp';
+import { pressControl, typeText } from '../../support/app/testApp';
 
 const HOME = { label: 'Rua Morais Soares 40', lat: 38.7329, lon: -9.1283 };
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { POLL_INTERVALS_MS } from '@/hooks/feed/useSnapshot';
-import { createAlertTestApp, getStoredAlerts } from '../../support/alertTestApp';
+import { createAlertTestApp } from '../../support/app/alertTestApp';
+import { getStoredAlerts } from '../../support/app/storedAlerts';
+import { advanceTime, pressControl, typeText } from '../../support/app/testApp';
 import { buildArrival, formatTestTime } from '../../support/builders';
-import { advanceTime, pressControl, typeText } from '../../support/testApp';
 
 const REFUSAL = "This train can't be reached — pick a later one";
 

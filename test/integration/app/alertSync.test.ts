@@ -15,10 +15,8 @@ import { useSettingsStore } from '@/stores/settingsStore';
 import { addFakeAlertRoutes } from '../../fakes/fakeAlertRoutes';
 import { createFakePush } from '../../fakes/fakePush';
 import { createFakeRelay } from '../../fakes/fakeRelay';
+import { buildStoredAlert, getStoredAlerts } from '../../support/app/storedAlerts';
 import { formatTestTime, NOW_MS } from '../../support/builders';
-import { buildStoredAlert } from '../../support/storedAlertBuilder';
-
-const getAlerts = () => useAlertsStore.getState().alerts;
 
 function setUpPhone() {
   jest.useFakeTimers({ now: NOW_MS });
@@ -62,7 +60,7 @@ describe('submitAlert', () => {
     relay.on('POST /alerts', () => ({ status, body: { code, message: 'Technical detail' } }));
 
     expect(await submitDraft()).toEqual({ status: 'failed', failure });
-    expect(getAlerts()).toEqual([]);
+    expect(getStoredAlerts()).toEqual([]);
   });
 
   it('rolls back an alert whose installId was deleted while it was in flight', async () => {
@@ -137,7 +135,7 @@ describe('syncAlerts', () => {
 
     await runSync();
 
-    expect(getAlerts()).toMatchObject([{ state: 'fired', walkSeconds: 420 }]);
+    expect(getStoredAlerts()).toMatchObject([{ state: 'fired', walkSeconds: 420 }]);
   });
 
   it('marks an alert that the relay has lost as failed', async () => {
@@ -146,7 +144,7 @@ describe('syncAlerts', () => {
 
     await runSync();
 
-    expect(getAlerts()).toMatchObject([{ state: 'failed' }]);
+    expect(getStoredAlerts()).toMatchObject([{ state: 'failed' }]);
   });
 
   it('removes an alert that the relay deleted 24 h after leaveAt', async () => {
@@ -155,7 +153,7 @@ describe('syncAlerts', () => {
 
     await runSync();
 
-    expect(getAlerts()).toEqual([]);
+    expect(getStoredAlerts()).toEqual([]);
   });
 
   it('keeps a cancellation that is queued during a read', async () => {
@@ -167,7 +165,7 @@ describe('syncAlerts', () => {
     cancelAlert(table.rows[0].id);
     await sync;
 
-    expect(getAlerts()).toMatchObject([{ isCancelPending: true }]);
+    expect(getStoredAlerts()).toMatchObject([{ isCancelPending: true }]);
   });
 
   it('retries a deletion that failed before a restart', async () => {
@@ -205,7 +203,7 @@ describe('stored alerts', () => {
 
     removeExpiredAlerts(NOW_MS);
 
-    expect(getAlerts()).toEqual([recentAlert]);
+    expect(getStoredAlerts()).toEqual([recentAlert]);
   });
 
   it('survive a device clock that is days ahead while they are active', () => {
@@ -214,7 +212,7 @@ describe('stored alerts', () => {
 
     removeExpiredAlerts(NOW_MS + 3 * DAY_MS);
 
-    expect(getAlerts()).toHaveLength(1);
+    expect(getStoredAlerts()).toHaveLength(1);
   });
 
   it('load without an alert whose direction the network no longer has', async () => {
@@ -225,6 +223,6 @@ describe('stored alerts', () => {
 
     await restartStore();
 
-    expect(getAlerts()).toEqual([knownAlert]);
+    expect(getStoredAlerts()).toEqual([knownAlert]);
   });
 });

@@ -1,16 +1,16 @@
 import { DAY_MS } from '@bora/core';
 import { screen } from '@testing-library/react-native';
 import { toggleFavorite } from '@/stores/favoritesStore';
+import { createRenderRecorder } from '../../support/app/renderRecorder';
+import { advanceTime, createTestApp, pressControl, type TestApp } from '../../support/app/testApp';
 import { buildArrival, NOW_MS } from '../../support/builders';
-import { createRenderRecorder } from '../../support/renderRecorder';
-import { advanceTime, createTestApp, pressControl } from '../../support/testApp';
 
 const COUNTDOWN_PATTERN = /^\d+:\d\d$/;
 const CAPTIVE_PORTAL_REPLY = { body: '<!doctype html><title>Sign in to Wi-Fi</title>' };
 
 const createPendingReply = () => new Promise<never>(() => {});
 
-let app: ReturnType<typeof createTestApp>;
+let app: TestApp;
 beforeEach(() => {
   app = createTestApp();
   app.relay.feed.arrivals = [buildArrival({ etaSeconds: 300 })];

@@ -3,9 +3,9 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { STATION_LAYOUTS } from '@/services/map/diagram/diagramLayout';
+import { releaseFrameCallbacks } from '../../support/app/frameCallbacks';
+import { advanceTime, createTestApp, pressControl } from '../../support/app/testApp';
 import { buildTrainPosition } from '../../support/builders';
-import { releaseFrameCallbacks } from '../../support/frameCallbacks';
-import { advanceTime, createTestApp, pressControl } from '../../support/testApp';
 
 function getTransform(testId: string) {
   const element = screen.getByTestId(testId, { includeHiddenElements: true });

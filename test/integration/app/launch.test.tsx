@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { useFavoritesStore } from '@/stores/favoritesStore';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
-import { createTestApp } from '../../support/testApp';
+import { createTestApp } from '../../support/app/testApp';
 
 describe('launch', () => {
   it('keeps the installId across restarts', async () => {

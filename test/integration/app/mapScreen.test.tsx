@@ -4,11 +4,11 @@ import { mapColors } from '@/constants/mapColors';
 import { selectAddressOrigin } from '@/stores/originStore';
 import { TEST_POSITION } from '../../fakes/fakeLocationSource';
 import { TEST_ADDRESS } from '../../fakes/fakeStreets';
+import { releaseFrameCallbacks } from '../../support/app/frameCallbacks';
+import { advanceTime, createTestApp, pressControl, type TestApp } from '../../support/app/testApp';
 import { buildTrainPosition, formatTestTime } from '../../support/builders';
-import { releaseFrameCallbacks } from '../../support/frameCallbacks';
-import { advanceTime, createTestApp, pressControl } from '../../support/testApp';
 
-let app: ReturnType<typeof createTestApp>;
+let app: TestApp;
 
 beforeEach(() => {
   app = createTestApp();

@@ -1,13 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addFakeAlertRoutes } from '../../fakes/fakeAlertRoutes';
 import { buildPushPayload } from '../../support/alertBuilders';
-import { advanceTime, pressControl } from '../../support/testApp';
-import { createTripApp, getResultCards, TRIP_URL, waitForPoll } from '../../support/tripApp';
+import { advanceTime, pressControl, type TestApp } from '../../support/app/testApp';
+import {
+  createTripTestApp,
+  getResultCards,
+  TRIP_URL,
+  waitForPoll,
+} from '../../support/app/tripTestApp';
 import { buildTrainArrivals } from '../../support/tripBuilders';
 
-let app: ReturnType<typeof createTripApp>;
+let app: TestApp;
 beforeEach(() => {
-  app = createTripApp();
+  app = createTripTestApp();
   addFakeAlertRoutes(app.relay);
 });
 

@@ -4,11 +4,17 @@ import { Linking } from 'react-native';
 import { selectAddressOrigin, useOriginStore } from '@/stores/originStore';
 import { updateSettings } from '@/stores/settingsStore';
 import { TEST_ADDRESS } from '../../fakes/fakeStreets';
-import { advanceTime, createTestApp, pressControl, typeText } from '../../support/testApp';
+import {
+  advanceTime,
+  createTestApp,
+  pressControl,
+  typeText,
+  type TestApp,
+} from '../../support/app/testApp';
 
 const SETTINGS_URL = 'bora://settings';
 
-let app: ReturnType<typeof createTestApp>;
+let app: TestApp;
 
 beforeEach(() => {
   app = createTestApp();

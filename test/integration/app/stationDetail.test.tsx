@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { network } from '@/constants/network';
 import { saveAlert } from '@/stores/alertsStore';
 import { toggleFavorite, useFavoritesStore } from '@/stores/favoritesStore';
+import { buildStoredAlert } from '../../support/app/storedAlerts';
+import { advanceTime, createTestApp, pressControl, type TestApp } from '../../support/app/testApp';
 import { buildArrival, buildNotice, formatTestTime, NOW_MS } from '../../support/builders';
-import { buildStoredAlert } from '../../support/storedAlertBuilder';
-import { advanceTime, createTestApp, pressControl } from '../../support/testApp';
 
 const ADVICE_PATTERN = /^(Too soon to reach|Leave now|Leave in .*)$/;
 
@@ -15,7 +15,7 @@ const listTexts = (pattern: RegExp) =>
   screen.queryAllByText(pattern).map((element) => element.props.children);
 
 describe('Station detail', () => {
-  let app: ReturnType<typeof createTestApp>;
+  let app: TestApp;
   beforeEach(() => {
     app = createTestApp();
     app.relay.feed.arrivals = buildArrivals(125, 428, 732);

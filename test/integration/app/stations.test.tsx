@@ -1,16 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 import { saveAlert } from '@/stores/alertsStore';
 import { toggleFavorite } from '@/stores/favoritesStore';
+import { buildStoredAlert } from '../../support/app/storedAlerts';
+import { createTestApp, pressControl, typeText, type TestApp } from '../../support/app/testApp';
 import { buildArrival, NOW_MS } from '../../support/builders';
-import { buildStoredAlert } from '../../support/storedAlertBuilder';
-import { createTestApp, pressControl, typeText } from '../../support/testApp';
 
 const NIGHT = '2027-01-12T03:00:00.000Z';
 
 const getCard = (stationName: string) => within(screen.getByRole('button', { name: stationName }));
 
 describe('Stations', () => {
-  let app: ReturnType<typeof createTestApp>;
+  let app: TestApp;
   beforeEach(() => {
     app = createTestApp();
   });

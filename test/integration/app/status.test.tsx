@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { themes } from '@/constants/theme';
+import { advanceTime, createTestApp, type TestApp } from '../../support/app/testApp';
 import { buildArrival, buildNotice, buildTrainPosition, NOW_MS } from '../../support/builders';
-import { advanceTime, createTestApp } from '../../support/testApp';
 
 const STATUS_URL = 'bora://lines';
 
@@ -14,7 +14,7 @@ async function pullToRefresh() {
 }
 
 describe('Status', () => {
-  let app: ReturnType<typeof createTestApp>;
+  let app: TestApp;
   beforeEach(() => {
     app = createTestApp();
   });

@@ -1,13 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_ADDRESS } from '../../fakes/fakeStreets';
+import { pressControl, typeText, type TestApp } from '../../support/app/testApp';
+import {
+  createTripTestApp,
+  getResultCards,
+  TRIP_URL,
+  waitForPoll,
+} from '../../support/app/tripTestApp';
 import { buildNotice } from '../../support/builders';
-import { pressControl, typeText } from '../../support/testApp';
-import { createTripApp, getResultCards, TRIP_URL, waitForPoll } from '../../support/tripApp';
 import { buildTrainArrivals } from '../../support/tripBuilders';
 
-let app: ReturnType<typeof createTripApp>;
+let app: TestApp;
 beforeEach(() => {
-  app = createTripApp();
+  app = createTripTestApp();
 });
 
 async function choosePlace(controlName: RegExp, query: string) {

@@ -1,8 +1,8 @@
 import { getAlertCardState } from '@/services/alerts/alertCardState';
 import type { StoredAlert } from '@/services/alerts/storedAlert';
 import { buildAlertFeed, type FeedDescription } from '../../support/alertBuilders';
+import { buildStoredAlert } from '../../support/app/storedAlerts';
 import { formatTestTime, NOW_MS } from '../../support/builders';
-import { buildStoredAlert } from '../../support/storedAlertBuilder';
 
 /** The state at the time of the feed's poll. */
 function getState(alert: Partial<StoredAlert>, feed: FeedDescription = {}, isFeedLive = true) {

@@ -1,6 +1,6 @@
 import { loadNetwork } from '@bora/core';
 import { themes, TONE_COLORS } from '@/constants/theme';
-import { calculateContrastRatio } from '../../support/contrast';
+import { calculateContrastRatio } from '../../support/app/contrast';
 
 const MIN_TEXT_CONTRAST = 4.5;
 

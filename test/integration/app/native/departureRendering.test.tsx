@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 import { toggleFavorite } from '@/stores/favoritesStore';
+import { createRenderRecorder, listRenderedElements } from '../../../support/app/renderRecorder';
+import { advanceTime, createTestApp, type TestApp } from '../../../support/app/testApp';
 import { buildArrival, formatTestTime } from '../../../support/builders';
-import { createRenderRecorder, listRenderedElements } from '../../../support/renderRecorder';
-import { advanceTime, createTestApp } from '../../../support/testApp';
 
 const STATION_URL = 'bora://station/AM';
 
@@ -18,7 +18,7 @@ function buildArrivals(arrivalSeconds: number[], elapsedSeconds = 0) {
   );
 }
 
-let app: ReturnType<typeof createTestApp>;
+let app: TestApp;
 beforeEach(() => {
   app = createTestApp();
   toggleFavorite('AM');

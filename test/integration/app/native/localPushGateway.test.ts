@@ -2,8 +2,8 @@ import * as Notifications from 'expo-notifications';
 import { cancelAlert, saveAlert, useAlertsStore } from '@/stores/alertsStore';
 import { createLocalPushGateway } from '../../../../dev/app/push/localPushGateway';
 import { mirrorAlerts } from '../../../../dev/app/push/mirrorAlerts';
+import { buildStoredAlert } from '../../../support/app/storedAlerts';
 import { formatTestTime, NOW_MS } from '../../../support/builders';
-import { buildStoredAlert } from '../../../support/storedAlertBuilder';
 
 jest.mock('expo-notifications', () => jest.requireActual('../../../fakes/fakeExpoNotifications'));
 

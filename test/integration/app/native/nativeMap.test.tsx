@@ -8,9 +8,14 @@ import { network } from '@/constants/network';
 import { createPointFeature } from '@/services/map/overlayFeatures';
 import { buildOverlayLayers } from '@/services/map/overlayLayers';
 import { updateSettings } from '@/stores/settingsStore';
+import { releaseFrameCallbacks } from '../../../support/app/frameCallbacks';
+import {
+  advanceTime,
+  createTestApp,
+  pressControl,
+  type TestApp,
+} from '../../../support/app/testApp';
 import { buildTrainPosition } from '../../../support/builders';
-import { releaseFrameCallbacks } from '../../../support/frameCallbacks';
-import { advanceTime, createTestApp, pressControl } from '../../../support/testApp';
 
 // MapLibre's own components run; only its native modules are stubbed.
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
@@ -76,7 +81,7 @@ async function pressFeature(properties: object) {
 afterEach(releaseFrameCallbacks);
 
 describe('native map', () => {
-  let app: ReturnType<typeof createTestApp>;
+  let app: TestApp;
 
   beforeEach(async () => {
     app = await launchMap('pk.test');

@@ -1,6 +1,7 @@
 import { createAlertId } from '@/services/alerts/alertService';
 import type { StoredAlert } from '@/services/alerts/storedAlert';
-import { formatTestTime } from './builders';
+import { useAlertsStore } from '@/stores/alertsStore';
+import { formatTestTime } from '../builders';
 
 /** Train 21C reaches Alameda at 900 s (08:17), so the rider leaves at 420 s (08:09). */
 export function buildStoredAlert(overrides: Partial<StoredAlert> = {}): StoredAlert {
@@ -17,4 +18,8 @@ export function buildStoredAlert(overrides: Partial<StoredAlert> = {}): StoredAl
     createdAt: formatTestTime(-60),
     ...overrides,
   };
+}
+
+export function getStoredAlerts(): StoredAlert[] {
+  return useAlertsStore.getState().alerts;
 }

@@ -2,6 +2,9 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+// React's development build captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 6;
+
 // Native modules only: the app's own modules are never mocked.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

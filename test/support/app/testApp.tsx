@@ -12,14 +12,18 @@ import { useLocationStore } from '@/stores/locationStore';
 import { updateSettings } from '@/stores/settingsStore';
 import { useStreetsStore } from '@/stores/streetsStore';
 import { useTripStore } from '@/stores/tripStore';
-import { createMemoryDatasetStorage } from '../../dev/app/browser/memoryDatasetStorage';
-import { createFakeLocationSource } from '../fakes/fakeLocationSource';
-import { createFakeMap } from '../fakes/fakeMap';
-import { createFakePush } from '../fakes/fakePush';
-import { createFakeRelay } from '../fakes/fakeRelay';
-import { createFakeStreets } from '../fakes/fakeStreets';
-import { FakeTimePicker } from '../fakes/FakeTimePicker';
-import { NOW_MS } from './builders';
+import { createMemoryDatasetStorage } from '../../../dev/app/browser/memoryDatasetStorage';
+import { createFakeLocationSource } from '../../fakes/fakeLocationSource';
+import { createFakeMap } from '../../fakes/fakeMap';
+import { createFakePush } from '../../fakes/fakePush';
+import { createFakeRelay } from '../../fakes/fakeRelay';
+import { createFakeStreets } from '../../fakes/fakeStreets';
+import { FakeTimePicker } from '../../fakes/FakeTimePicker';
+import { NOW_MS } from '../builders';
+
+export type TestApp = ReturnType<typeof createTestApp>;
+
+const LAUNCH_DURATION_MS = 1000;
 
 const appStateListeners = new Set<(state: string) => void>();
 
@@ -58,7 +62,6 @@ async function clearMemory() {
  * Arrange the fakes and stores, then call `launch`, after which the time is `NOW_MS`.
  */
 export function createTestApp() {
-  const LAUNCH_DURATION_MS = 1000;
   jest.useFakeTimers({ now: NOW_MS - LAUNCH_DURATION_MS, doNotFake: ['nextTick', 'setImmediate'] });
   for (const store of PERSISTED_STORES) store.resetState();
   updateSettings({ isOnboarded: true });

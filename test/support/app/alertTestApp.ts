@@ -1,12 +1,10 @@
 import type { StoredAlert } from '@/services/alerts/storedAlert';
-import { saveAlert, useAlertsStore } from '@/stores/alertsStore';
+import { saveAlert } from '@/stores/alertsStore';
 import { useSettingsStore } from '@/stores/settingsStore';
-import { addFakeAlertRoutes, type AlertRow } from '../fakes/fakeAlertRoutes';
-import { buildArrival } from './builders';
-import { buildStoredAlert } from './storedAlertBuilder';
+import { addFakeAlertRoutes, type AlertRow } from '../../fakes/fakeAlertRoutes';
+import { buildArrival } from '../builders';
+import { buildStoredAlert } from './storedAlerts';
 import { createTestApp, pressControl } from './testApp';
-
-export const getStoredAlerts = () => useAlertsStore.getState().alerts;
 
 /** A test app whose relay takes alerts, with train 21C due at Alameda in 900 s (08:17). */
 export function createAlertTestApp() {

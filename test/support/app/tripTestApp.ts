@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { POLL_INTERVALS_MS } from '@/hooks/feed/useSnapshot';
 import { advanceTime, createTestApp } from './testApp';
-import { buildTrainArrivals } from './tripBuilders';
+import { buildTrainArrivals } from '../tripBuilders';
 
 export const TRIP_URL = 'bora://trip?to=CS';
 
 /** The rider is 7 min from Alameda, where trains to Cais do Sodré call at 08:12 and 08:20. */
-export function createTripApp() {
+export function createTripTestApp() {
   const app = createTestApp();
   app.relay.feed.arrivals = [
     ...buildTrainArrivals({ etaSeconds: 600 }),
