@@ -84,6 +84,8 @@ describe('house numbers', () => {
     'Avenida Almirante Reis 100, Arroios, Portogallo',
     'Hotel Lis, Av. Almirante Reis 100, 1150-022 Lisboa, Portugal',
     'Hotel Lis, 100, Avenida Almirante Reis, Anjos, Arroios, Lisboa, 1150-022, Portugal',
+    'Hotel Lis, Almirante Reis 100, Lisboa',
+    'Almirante Reis, 100 Arroios',
     '1150-022 Lisboa, Avenida Almirante Reis 100',
     'Avenida Almirnate Reis 100',
     'Rua Almirante Reis 100',
@@ -151,6 +153,9 @@ describe('names', () => {
   it.each([
     ['R. Augusta', 'Rua Augusta'],
     ['rua agusta', 'Rua Augusta'],
+    ['ua Augusta', 'Rua Augusta'],
+    ['Rua dda Boavista', 'Rua da Boavista'],
+    ['Rua dw São Bento', 'Rua de São Bento'],
     ['RuaAugusta', 'Rua Augusta'],
     ['Rua de São Bento'.normalize('NFD'), 'Rua de São Bento'],
     ['R. S. Bento', 'Rua de São Bento'],

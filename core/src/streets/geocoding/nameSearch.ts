@@ -2,7 +2,13 @@ import { alignName, type NameAlignment } from './nameAlignment';
 import type { NameIndex } from './nameIndex';
 import { calculateNamePenalty, isPlausibleMatch, PENALTIES } from './ranking';
 import { listQualifierVariants, listSpacingVariants } from './spelling';
-import { buildTokenMatcher, matchesEntry, type TokenMatcher } from './tokenMatcher';
+import {
+  buildTokenMatcher,
+  canHaveShortTypo,
+  matchesEntry,
+  type TokenMatcher,
+  type TokenOptions,
+} from './tokenMatcher';
 import { classifyWord, isGenericName, STOP_WORDS } from './vocabulary';
 
 /** Bounds the work for a query such as "rua". Entries are visited most important first. */
@@ -21,17 +27,20 @@ export type NameSearch = (tokens: string[], isUnfinished: boolean) => NameMatch[
 export function createNameSearch(nameIndex: NameIndex, abbreviatedTokens: Set<string>): NameSearch {
   const matcherCache = new Map<string, TokenMatcher>();
 
-  function getMatcher(token: string, isPrefix: boolean): TokenMatcher {
-    const key = isPrefix ? `${token}*` : token;
-    const matcher = matcherCache.get(key) ?? buildTokenMatcher(nameIndex, token, isPrefix);
+  function getMatcher(token: string, options: TokenOptions): TokenMatcher {
+    const key = `${token} ${options.isPrefix} ${options.allowsShortTypo}`;
+    const matcher = matcherCache.get(key) ?? buildTokenMatcher(nameIndex, token, options);
     matcherCache.set(key, matcher);
     return matcher;
   }
 
   function searchTokens(tokens: string[], isUnfinished: boolean): NameMatch[] {
     const matchers = tokens.map((token, index) => {
-      const isBeingTyped = isUnfinished && index === tokens.length - 1;
-      return getMatcher(token, isBeingTyped || abbreviatedTokens.has(token));
+      const isLast = index === tokens.length - 1;
+      return getMatcher(token, {
+        isPrefix: (isUnfinished && isLast) || abbreviatedTokens.has(token),
+        allowsShortTypo: canHaveShortTypo(token, isLast),
+      });
     });
     return findMatches(nameIndex, matchers, isUnfinished);
   }

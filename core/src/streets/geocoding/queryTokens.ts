@@ -25,9 +25,22 @@ export function tokenizeQuery(query: string, isLocality: LocalityPredicate): str
 
 /** Drops what precedes the street in "Hotel Tivoli, Avenida da Liberdade 185". */
 function removeAddressee(parts: string[][]): string[][] {
-  const streetIndex = parts.findIndex(startsWithStreetType);
-  const isNumberOnly = (part: string[]) => part.every((token) => /^(\d{1,4}\D?|\D)$/.test(token));
+  const streetIndex = findStreetIndex(parts);
+  const isNumberOnly = (part: string[]) =>
+    part.every((token) => isHouseNumber(token) || token.length === 1);
   return parts.filter((part, index) => index >= streetIndex || isNumberOnly(part));
+}
+
+function findStreetIndex(parts: string[][]): number {
+  const typedIndex = parts.findIndex(startsWithStreetType);
+  if (typedIndex !== -1) return typedIndex;
+  if (parts[0]!.some(isHouseNumber)) return 0;
+  return parts.findIndex((part) => isSignificantWord(part[0] ?? '') && part.some(isHouseNumber));
+}
+
+/** Four digits are more often a postcode. */
+function isHouseNumber(token: string): boolean {
+  return /^\d{1,3}[a-z]?$/.test(token);
 }
 
 function startsWithStreetType(part: string[]): boolean {

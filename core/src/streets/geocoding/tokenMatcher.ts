@@ -1,10 +1,10 @@
 import { findPrefixRange, getPostings, type NameIndex, type TermRange } from './nameIndex';
 import { listSingleEdits } from './spelling';
-import { listSynonyms } from './vocabulary';
+import { classifyWord, listSynonyms } from './vocabulary';
 
-/** Numbers and one- or two-letter tokens are never corrected: every edit changes their meaning. */
-const CORRECTABLE_TOKEN_PATTERN = /^\D{3,30}$/;
-const MIN_CORRECTION_LENGTH = 3;
+/** Numbers and single letters are never corrected: every edit changes their meaning. */
+const CORRECTABLE_TOKEN_PATTERN = /^\D{2,30}$/;
+const MIN_KEYWORD_LENGTH = 3;
 const EMPTY_RANGE: TermRange = { start: 0, end: 0 };
 
 export type TermMatchKind = 'exact' | 'prefix' | 'typo';
@@ -19,17 +19,29 @@ export interface TokenMatcher {
   postingCount: number;
 }
 
+export interface TokenOptions {
+  isPrefix: boolean;
+  /** Also corrects to and from two letters, as in "ua Augusta" and "Rua dda Prata". */
+  allowsShortTypo: boolean;
+}
+
+/** The words that follow a short token tell whether its correction is right. */
+export function canHaveShortTypo(token: string, isLast: boolean): boolean {
+  return !isLast && token.length <= MIN_KEYWORD_LENGTH && classifyWord(token, false) === 'keyword';
+}
+
 export function buildTokenMatcher(
   nameIndex: NameIndex,
   token: string,
-  isPrefix: boolean,
+  { isPrefix, allowsShortTypo }: TokenOptions,
 ): TokenMatcher {
   const kindByTermId: TokenMatcher['kindByTermId'] = new Map();
   const edits = CORRECTABLE_TOKEN_PATTERN.test(token) ? listSingleEdits(token) : [];
   for (const edit of edits) {
     const termId = nameIndex.termIds.get(edit);
-    if (termId === undefined || edit.length < MIN_CORRECTION_LENGTH) continue;
-    kindByTermId.set(termId, 'typo');
+    if (termId === undefined || !CORRECTABLE_TOKEN_PATTERN.test(edit)) continue;
+    const isShort = Math.min(token.length, edit.length) < MIN_KEYWORD_LENGTH;
+    if (allowsShortTypo || !isShort) kindByTermId.set(termId, 'typo');
   }
   for (const spelling of [token, ...listSynonyms(token)]) {
     const termId = nameIndex.termIds.get(spelling);
