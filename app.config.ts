@@ -1,9 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'pt.bora.app';
-const LIGHT_PAGE_COLOUR = '#F2EFE9';
-const DARK_PAGE_COLOUR = '#1C1C2E';
-const ACCENT_COLOUR = '#0A6CE8';
+const LIGHT_PAGE_COLOR = '#F2EFE9';
+const DARK_PAGE_COLOR = '#1C1C2E';
+const ACCENT_COLOR = '#0A6CE8';
 
 const environment: Record<string, string | undefined> = process.env;
 
@@ -16,6 +16,14 @@ function assertRelayUrlForRelease(): void {
       'A production build needs EXPO_PUBLIC_RELAY_URL, such as https://relay.example.org; ' +
         `received "${EXPO_PUBLIC_RELAY_URL}"`,
     );
+  }
+}
+
+function assertFirebaseForAndroidRelease(): void {
+  const { EAS_BUILD_PLATFORM, EAS_BUILD_PROFILE, GOOGLE_SERVICES_FILE } = environment;
+  const isAndroidRelease = EAS_BUILD_PLATFORM === 'android' && EAS_BUILD_PROFILE !== 'development';
+  if (isAndroidRelease && !GOOGLE_SERVICES_FILE) {
+    throw new Error('An Android release build needs GOOGLE_SERVICES_FILE to receive pushes');
   }
 }
 
@@ -52,7 +60,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  primaryColor: ACCENT_COLOUR,
+  primaryColor: ACCENT_COLOR,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -72,11 +80,11 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/android-foreground.png',
       monochromeImage: './assets/android-monochrome.png',
-      backgroundColor: DARK_PAGE_COLOUR,
+      backgroundColor: DARK_PAGE_COLOR,
     },
   },
   plugins: [
-    './plugins/withAndroidAccentColour',
+    './plugins/withAndroidAccentColor',
     './plugins/withAndroidPrivacy',
     './plugins/withIosSourceMap',
     './plugins/withNativeStrings',
@@ -90,14 +98,14 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/android-notification.png', color: ACCENT_COLOUR }],
+    ['expo-notifications', { icon: './assets/android-notification.png', color: ACCENT_COLOR }],
     [
       'expo-splash-screen',
       {
         image: './assets/splash-light.png',
         imageWidth: 160,
-        backgroundColor: LIGHT_PAGE_COLOUR,
-        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_PAGE_COLOUR },
+        backgroundColor: LIGHT_PAGE_COLOR,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_PAGE_COLOR },
       },
     ],
   ],
@@ -106,5 +114,6 @@ const config: ExpoConfig = {
 /** A function, because the Expo CLI loads this module before it sets NODE_ENV. */
 export default function getConfig(): ExpoConfig {
   assertRelayUrlForRelease();
+  assertFirebaseForAndroidRelease();
   return config;
 }

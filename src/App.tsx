@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -19,14 +20,14 @@ import { linking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { loadLocalData } from '@/stores/localData';
 
-// The splash screen stays until the first frame has the stored theme and the cached data.
+// The splash screen stays until the first frame has its icons, theme and cached data.
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ dependencies }: { dependencies: AppDependencies }) {
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    void loadLocalData().then(() => setIsLoaded(true));
+    void Promise.allSettled([loadLocalData(), Ionicons.loadFont()]).then(() => setIsLoaded(true));
   }, []);
 
   if (!isLoaded) return null;

@@ -1,5 +1,9 @@
+import { OfflineManager } from '@maplibre/maplibre-react-native';
+import { dismissAllNotificationsAsync } from 'expo-notifications';
+import { Appearance } from 'react-native';
 import { NativeTimePicker } from '@/components/common/NativeTimePicker';
 import { createNativeMapDependencies } from '@/components/map/nativeMapDependencies';
+import type { AppDependencies } from '@/contexts/DependenciesContext';
 import { deviceLocationSource } from '@/services/location/deviceLocationSource';
 import { fileDatasetStorage } from '@/services/streets/fileDatasetStorage';
 import { createStreetServices } from '@/services/streets/streetServices';
@@ -11,4 +15,9 @@ export const phoneDependencies = {
   createStreetServices,
   TimePicker: NativeTimePicker,
   ...createNativeMapDependencies(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
-};
+  nativeState: {
+    applyTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    clearData: () =>
+      Promise.allSettled([dismissAllNotificationsAsync(), OfflineManager.clearAmbientCache()]),
+  },
+} satisfies Partial<AppDependencies>;

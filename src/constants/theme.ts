@@ -129,5 +129,4 @@ export const shadows = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_FONT_SCALE = 2;
-export const SHEET_SNAP_POINTS = ['35%', '60%', '92%'];
 export const SHEET_SPRING = { damping: 22, stiffness: 220, mass: 1 };

@@ -1,3 +1,4 @@
+import type { Settings } from '@bora/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useState, type ComponentType, type ReactNode } from 'react';
 import type { LocationSource } from '@/services/location/locationSource';
@@ -13,6 +14,14 @@ export interface TimePickerProps {
   onChange: (valueMs: number) => void;
 }
 
+/** State that the operating system keeps for the app. */
+interface NativeState {
+  /** Applies the theme to system dialogs, menus and scroll indicators. */
+  applyTheme(theme: Settings['theme']): void;
+  /** Removes delivered notifications and cached map tiles. */
+  clearData(): Promise<unknown>;
+}
+
 /** What differs between production, development and tests. */
 export interface AppDependencies extends MapDependencies, PushDependencies {
   relayUrl: string;
@@ -20,6 +29,7 @@ export interface AppDependencies extends MapDependencies, PushDependencies {
   datasetStorage: DatasetStorage;
   createStreetServices: (datasetJson: string) => StreetServices;
   TimePicker: ComponentType<TimePickerProps>;
+  nativeState?: NativeState;
 }
 
 interface Dependencies extends AppDependencies {
@@ -38,9 +48,8 @@ export function DependenciesProvider({ dependencies, children }: DependenciesPro
     ...dependencies,
     relayClient: createRelayClient(dependencies.relayUrl),
   }));
-  // The next poll is the retry.
   const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: { retry: false } } }),
+    () => new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } }),
   );
 
   return (

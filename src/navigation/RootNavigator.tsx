@@ -20,19 +20,26 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 /** `ModalSheet` draws its own backdrop and animation over the previous screen. */
 const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'none' } as const;
+/** The full-screen back swipe of iOS 26 would compete with panning the map. */
+const MAP_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function RootNavigator() {
   const isOnboarded = useSettingsStore((settings) => settings.isOnboarded);
 
   return (
-    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      // Opens a link that arrived during onboarding.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="StationDetail" component={StationDetailScreen} />
-          <Stack.Screen name="StationWalk" component={StationWalkScreen} />
+          <Stack.Screen name="StationWalk" component={StationWalkScreen} options={MAP_OPTIONS} />
           <Stack.Screen name="TrainList" component={TrainListScreen} />
-          <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+          <Stack.Screen name="RouteDetail" component={RouteDetailScreen} options={MAP_OPTIONS} />
           <Stack.Screen name="TripPlaceSearch" component={TripPlaceSearchScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
           <Stack.Screen

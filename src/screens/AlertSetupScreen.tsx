@@ -28,7 +28,7 @@ export function AlertSetupScreen({ route: { params } }: ScreenProps<'AlertSetup'
     </>
   );
   return (
-    <ModalSheet title={t('alerts.title')} footer={footer}>
+    <ModalSheet title={t('alerts.title')} footer={footer} isBusy={form.submission.isSending}>
       <AlertJourney {...params} destinationId={destinationId} />
       {alert ? <AlertConfirmation alert={alert} /> : <AlertFormFields form={form} />}
     </ModalSheet>

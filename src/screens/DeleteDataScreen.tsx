@@ -6,6 +6,7 @@ import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { ModalSheet } from '@/components/common/ModalSheet';
 import { PillButton } from '@/components/common/PillButton';
+import { useDependencies } from '@/contexts/DependenciesContext';
 import { playSuccessHaptic } from '@/services/haptics/hapticsService';
 import { deleteLocalData } from '@/stores/localData';
 
@@ -36,9 +37,11 @@ export function DeleteDataScreen() {
 function ConfirmationButtons() {
   const { t } = useTranslation();
   const sheet = useBottomSheet();
+  const { nativeState } = useDependencies();
 
   function confirmDeletion() {
     deleteLocalData();
+    void nativeState?.clearData();
     playSuccessHaptic();
     sheet.close();
   }

@@ -7,7 +7,7 @@ import { BackButton } from '@/components/common/DetailHeader';
 import { PillButton } from '@/components/common/PillButton';
 import { FloatingPanel } from '@/components/map/FloatingPanel';
 import { RouteMap } from '@/components/map/RouteMap';
-import { WalkFacts } from '@/components/map/WalkFacts';
+import { WalkDetails } from '@/components/map/WalkDetails';
 import { spacing } from '@/constants/theme';
 import { useOrigin } from '@/hooks/origin/useOrigin';
 import { useStationWalk } from '@/hooks/origin/useWalks';
@@ -52,7 +52,7 @@ export function StationWalkScreen({ route, navigation }: ScreenProps<'StationWal
               {t('map.walk.title', { station: getStationName(stationId) })}
             </AppText>
             {origin && walk ? (
-              <WalkFacts origin={origin} walk={walk} />
+              <WalkDetails origin={origin} walk={walk} />
             ) : (
               <AppText color="secondaryText">
                 {t(`map.walk.${getMissingWalkReason(origin !== null, isPending)}`)}

@@ -25,7 +25,7 @@ export function WalkingPaceScreen() {
           <ListRow
             key={pace}
             title={t(`settings.pace.${pace}`)}
-            subtitle={t('settings.pace.perKilometre', {
+            subtitle={t('settings.pace.perKilometer', {
               duration: formatDuration(t, METERS_PER_KILOMETER / getWalkingSpeed(pace)),
             })}
             isChecked={pace === selectedPace}

@@ -1,4 +1,4 @@
-import { fetchAlert, sendCancellation, sendDeletion } from '@/services/alerts/alertService';
+import { fetchAlert, sendCancellation, deleteInstallAlerts } from '@/services/alerts/alertService';
 import { isAlertEnabled, isAlertExpired, type StoredAlert } from '@/services/alerts/storedAlert';
 import type { RelayClient } from '@/services/relay/relayClient';
 import { getNowMs } from '@/services/relay/serverClock';
@@ -33,8 +33,8 @@ async function rollBackRequest(client: RelayClient, request: UnconfirmedRequest)
   if (relayAlert || isNotFoundFinal) removeUnconfirmedRequest(request.alertId);
 }
 
-async function flushDeletion(client: RelayClient, installId: string): Promise<void> {
-  await sendDeletion(client, installId);
+async function flushInstallDeletion(client: RelayClient, installId: string): Promise<void> {
+  await deleteInstallAlerts(client, installId);
   removeDeletedInstallId(installId);
 }
 
@@ -48,6 +48,6 @@ export function syncAlerts(client: RelayClient): Promise<PromiseSettledResult<vo
     ...alerts.filter(isAlertEnabled).map((alert) => refreshAlert(client, alert)),
     ...cancelledAlerts.map(({ id }) => flushCancellation(client, id)),
     ...abandonedRequests.map((request) => rollBackRequest(client, request)),
-    ...deletedInstallIds.map((installId) => flushDeletion(client, installId)),
+    ...deletedInstallIds.map((installId) => flushInstallDeletion(client, installId)),
   ]);
 }

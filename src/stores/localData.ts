@@ -35,8 +35,10 @@ export function saveLocalData(): void {
 
 /** The alerts store is emptied, not reset, because it must keep the relay's pending deletion. */
 export function deleteLocalData(): void {
-  deleteAllAlerts(useSettingsStore.getState().installId);
+  const { installId, originMode } = useSettingsStore.getState();
+  deleteAllAlerts(installId);
   for (const store of RESETTABLE_STORES) store.resetState();
   resetTrip();
-  updateSettings({ isOnboarded: true });
+  // The default mode would start locating a rider who chose an address.
+  updateSettings({ isOnboarded: true, originMode });
 }

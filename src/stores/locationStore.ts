@@ -4,55 +4,69 @@ import type { LocationAccess, LocationFix } from '@/services/location/locationSo
 
 /** A walk time measured from a less accurate fix would be minutes off. */
 const MAX_ACCURACY_METERS = 250;
-const MAX_FIX_AGE_MS = 2 * 60 * 1000;
+const MAX_CURRENT_AGE_MS = 2 * 60 * 1000;
+/** Long enough to keep the nearby stations through a ride underground. */
+const MAX_LAST_KNOWN_AGE_MS = 30 * 60 * 1000;
 
-export type LocationStatus =
-  Exclude<LocationAccess, 'granted'> | 'locating' | 'unavailable' | 'imprecise' | 'ready';
+const LOCATION_PROBLEMS = ['denied', 'servicesOff', 'unavailable', 'imprecise'] as const;
+type LocationProblem = (typeof LOCATION_PROBLEMS)[number];
 
 interface LocationState {
-  status: LocationStatus;
-  /** The last accurate fix. It is current only while `status` is `ready`, and is never stored. */
+  status: 'undetermined' | 'locating' | 'ready' | LocationProblem;
+  /** The last accurate fix. It is current only while `status` is `ready`. */
   deviceOrigin: Origin | null;
-  /** Incremented to restart the location watch. */
-  requestCount: number;
+  watchRestartCount: number;
 }
 
 export const useLocationStore = create<LocationState>()(() => ({
   status: 'locating',
   deviceOrigin: null,
-  requestCount: 0,
+  watchRestartCount: 0,
 }));
 
-function getFixStatus(origin: Origin | null): LocationStatus {
-  const isCurrent = origin && Date.now() - Date.parse(origin.updatedAt) <= MAX_FIX_AGE_MS;
-  return isCurrent ? 'ready' : 'locating';
+export function selectLocationProblem({ status }: LocationState): LocationProblem | undefined {
+  return LOCATION_PROBLEMS.find((problem) => problem === status);
+}
+
+function getFixAgeMs(): number {
+  const { deviceOrigin } = useLocationStore.getState();
+  return deviceOrigin ? Date.now() - Date.parse(deviceOrigin.updatedAt) : Infinity;
+}
+
+function recordMissingFix(status: 'unavailable' | 'imprecise'): void {
+  if (getFixAgeMs() > MAX_CURRENT_AGE_MS) useLocationStore.setState({ status });
+  if (getFixAgeMs() > MAX_LAST_KNOWN_AGE_MS) useLocationStore.setState({ deviceOrigin: null });
+}
+
+/** A known problem stays until a current fix arrives, so that its banner does not flicker. */
+function updateFixStatus(): void {
+  const { status } = useLocationStore.getState();
+  if (getFixAgeMs() <= MAX_CURRENT_AGE_MS) useLocationStore.setState({ status: 'ready' });
+  else if (status === 'unavailable' || status === 'imprecise') recordMissingFix(status);
+  else useLocationStore.setState({ status: 'locating' });
 }
 
 export function recordLocationAccess(access: LocationAccess): void {
-  useLocationStore.setState(({ deviceOrigin }) =>
-    access === 'granted'
-      ? { status: getFixStatus(deviceOrigin) }
-      : { status: access, deviceOrigin: null },
-  );
+  if (access === 'granted') updateFixStatus();
+  else useLocationStore.setState({ status: access, deviceOrigin: null });
 }
 
 export function recordLocationFix({ lat, lon, accuracyMeters, timestampMs }: LocationFix): void {
   if (accuracyMeters > MAX_ACCURACY_METERS) {
-    const hasCurrentFix = getFixStatus(useLocationStore.getState().deviceOrigin) === 'ready';
-    if (!hasCurrentFix) useLocationStore.setState({ status: 'imprecise', deviceOrigin: null });
+    recordMissingFix('imprecise');
     return;
   }
   const updatedAt = new Date(timestampMs).toISOString();
-  const deviceOrigin: Origin = { mode: 'gps', label: '', lat, lon, heading: null, updatedAt };
-  useLocationStore.setState({ status: getFixStatus(deviceOrigin), deviceOrigin });
+  useLocationStore.setState({
+    deviceOrigin: { mode: 'gps', label: '', lat, lon, heading: null, updatedAt },
+  });
+  updateFixStatus();
 }
 
 export function recordLocationTimeout(): void {
-  if (useLocationStore.getState().status === 'locating') {
-    useLocationStore.setState({ status: 'unavailable', deviceOrigin: null });
-  }
+  if (useLocationStore.getState().status === 'locating') recordMissingFix('unavailable');
 }
 
 export function restartLocationWatch(): void {
-  useLocationStore.setState(({ requestCount }) => ({ requestCount: requestCount + 1 }));
+  useLocationStore.setState((state) => ({ watchRestartCount: state.watchRestartCount + 1 }));
 }

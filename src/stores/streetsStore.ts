@@ -1,3 +1,4 @@
+import { DAY_MS } from '@bora/core';
 import { create } from 'zustand';
 import {
   loadStoredStreets,
@@ -6,7 +7,7 @@ import {
 } from '@/services/streets/datasetService';
 import type { LoadedStreets } from '@/services/streets/streetServices';
 
-const REVALIDATION_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const REVALIDATION_INTERVAL_MS = DAY_MS;
 
 interface StreetsState {
   /** Null until a dataset is loaded. A failed refresh leaves the loaded one in use. */

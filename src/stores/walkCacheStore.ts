@@ -1,9 +1,9 @@
-import { walkEstimateSchema, type WalkEstimate } from '@bora/core';
+import { DAY_MS, walkEstimateSchema, type WalkEstimate } from '@bora/core';
 import { z } from 'zod';
 import type { WalkCache } from '@/services/walks/walkService';
 import { createPersistedStore } from './createPersistedStore';
 
-const WALK_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const WALK_LIFETIME_MS = DAY_MS;
 export const MAX_CACHED_WALK_COUNT = 200;
 
 export const useWalkCacheStore = createPersistedStore({

@@ -13,7 +13,7 @@ export function AlertConfirmationButtons({ alert }: { alert: StoredAlert }) {
   const { t } = useTranslation();
   const sheet = useBottomSheet();
 
-  function cancelAndClose() {
+  function handleCancelPress() {
     cancelAlert(alert.id);
     sheet.close();
   }
@@ -24,7 +24,7 @@ export function AlertConfirmationButtons({ alert }: { alert: StoredAlert }) {
       {isAlertActive(alert) && (
         <Touchable
           aria-label={t('alerts.cancelAlert')}
-          onPress={cancelAndClose}
+          onPress={handleCancelPress}
           style={styles.cancelButton}
         >
           <AppText variant="bodyStrong" color="error">

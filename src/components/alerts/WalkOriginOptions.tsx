@@ -23,7 +23,7 @@ export function WalkOriginOptions({ walkOrigin, onSelect }: WalkOriginOptionsPro
   const { home, work } = usePlacesStore();
   const deviceLabel = t('common.myLocation');
   const { isRequested, isLocating, requestFix } = useDeviceFixRequest(({ lat, lon }) =>
-    onSelect(isGpsMode ? undefined : { label: deviceLabel, lat, lon }),
+    onSelect(isGpsMode ? undefined : { label: deviceLabel, lat, lon, isDevicePosition: true }),
   );
 
   const selectedLabel = useWalkOriginLabel(walkOrigin);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedState, type TimestampedSnapshotName } from '@/hooks/feed/useFeedState';
 import { useSnapshot } from '@/hooks/feed/useSnapshot';
-import { useClockValue } from '@/hooks/useClockValue';
-import { formatPastTime } from '@/utils/pastTime';
+import { usePastTime } from '@/hooks/usePastTime';
 import { Banner } from './Banner';
 
 interface FeedBannerProps {
@@ -19,12 +18,8 @@ export function FeedBanner({ snapshotName }: FeedBannerProps) {
 
 function OutageBanner({ snapshotName, cause }: FeedBannerProps & { cause: 'offline' | 'down' }) {
   const { t } = useTranslation();
-  const updatedAt = useSnapshot(snapshotName, (snapshot) => snapshot.updatedAt);
-  const message = useClockValue((nowMs) =>
-    updatedAt
-      ? t('common.feed.lastUpdated', { time: formatPastTime(t, Date.parse(updatedAt), nowMs) })
-      : t('common.feed.neverUpdated'),
-  );
+  const time = usePastTime(useSnapshot(snapshotName, (snapshot) => snapshot.updatedAt));
+  const message = time ? t('common.feed.lastUpdated', { time }) : t('common.feed.neverUpdated');
 
   return (
     <Banner

@@ -1,9 +1,9 @@
-import { getLine } from '@bora/core';
+import { getLine, type StatusSnapshot } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { network } from '@/constants/network';
 import { corners, spacing, type Theme } from '@/constants/theme';
-import { useLineState } from '@/hooks/feed/useLineState';
+import { useSnapshot } from '@/hooks/feed/useSnapshot';
 import { useStyleSheet } from '@/hooks/useStyleSheet';
 import { formatLineTitle, getLineName } from '@/utils/labels';
 import { AppText } from './AppText';
@@ -15,14 +15,22 @@ export const LINE_STATE_ICONS = {
   closed: { name: 'remove-circle', color: 'error' },
 } as const;
 
+/** Null for a normal line, and for the night closure, when every line closes with no notice. */
+function selectMarkedState({ lines }: StatusSnapshot, lineId: string) {
+  const line = lines.find(({ id }) => id === lineId);
+  if (!line || line.state === 'normal') return null;
+  const isNightClosure =
+    line.noticeIds.length === 0 && lines.every(({ state }) => state === 'closed');
+  return isNightClosure ? null : line.state;
+}
+
 /** The line's colour and two letters, with a mark while the line is disrupted or closed. */
 export function LineBadge({ lineId }: { lineId: string }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(buildStyles);
   const { colour, textColour, shortName } = getLine(network, lineId);
-  const lineState = useLineState(lineId);
-  const isAffected = lineState === 'disrupted' || lineState === 'closed';
-  const label = isAffected
+  const lineState = useSnapshot('status', (status) => selectMarkedState(status, lineId));
+  const label = lineState
     ? t(`common.lineHeadlines.${lineState}`, { name: getLineName(t, lineId) })
     : formatLineTitle(t, lineId);
 
@@ -36,7 +44,7 @@ export function LineBadge({ lineId }: { lineId: string }) {
       <AppText variant="captionStrong" style={{ color: textColour }}>
         {shortName}
       </AppText>
-      {isAffected && (
+      {lineState && (
         <View style={styles.mark}>
           <Icon {...LINE_STATE_ICONS[lineState]} size={11} />
         </View>

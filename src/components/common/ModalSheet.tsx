@@ -4,9 +4,10 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,7 @@ import { corners, SHEET_SPRING, spacing, type Theme } from '@/constants/theme';
 import { useStyleSheet } from '@/hooks/useStyleSheet';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { SheetGrabber } from './SheetGrabber';
 import { Touchable } from './Touchable';
 
 interface ModalSheetProps {
@@ -23,17 +25,20 @@ interface ModalSheetProps {
   children: ReactNode;
   /** Stays above the home indicator while `children` scroll. */
   footer?: ReactNode;
+  /** Keeps the sheet open while it waits for a result that the rider must see. */
+  isBusy?: boolean;
 }
 
-/** `footerComponent` takes no props of ours, and would remount if it were a closure. */
-const FooterContext = createContext<ReactNode>(null);
+/** The footer and backdrop components take no props of ours, and would remount as closures. */
+const SheetContext = createContext({ footerView: null as ReactNode, isBusy: false });
 
 /** The root of a screen in the navigator's sheet group. It fits its content and scrolls if taller. */
-export function ModalSheet({ title, children, footer }: ModalSheetProps) {
+export function ModalSheet({ title, children, footer, isBusy = false }: ModalSheetProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyleSheet(buildStyles);
   const [footerHeight, setFooterHeight] = useState(0);
+  usePreventRemove(isBusy, () => undefined);
 
   const footerView = (
     <View
@@ -44,35 +49,44 @@ export function ModalSheet({ title, children, footer }: ModalSheetProps) {
     </View>
   );
   return (
-    <FooterContext value={footerView}>
+    <SheetContext value={{ footerView, isBusy }}>
       <BottomSheet
         accessible={false}
-        enablePanDownToClose
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose={!isBusy}
         topInset={insets.top + spacing.sm}
         animationConfigs={SHEET_SPRING}
         backdropComponent={SheetBackdrop}
         footerComponent={SheetFooter}
-        backgroundStyle={styles.background}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={styles.handleIndicator}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetGrabber}
         onClose={() => navigation.isFocused() && navigation.goBack()}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: footerHeight }]}>
-            <SheetHeader title={title} />
+            <SheetHeader title={title} isBusy={isBusy} />
             {children}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </FooterContext>
+    </SheetContext>
   );
 }
 
+/** Replaces the default, which screen readers announce as an adjustable control. */
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyleSheet(buildStyles);
+  return <View style={[style, styles.background]} />;
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { isBusy } = useContext(SheetContext);
   return (
     <BottomSheetBackdrop
       {...props}
       accessible={false}
+      pressBehavior={isBusy ? 'collapse' : 'close'}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.45}
@@ -81,10 +95,10 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
 }
 
 function SheetFooter(props: BottomSheetFooterProps) {
-  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
+  return <BottomSheetFooter {...props}>{useContext(SheetContext).footerView}</BottomSheetFooter>;
 }
 
-function SheetHeader({ title }: { title: string }) {
+function SheetHeader({ title, isBusy }: { title: string; isBusy: boolean }) {
   const { t } = useTranslation();
   const sheet = useBottomSheet();
   const styles = useStyleSheet(buildStyles);
@@ -93,7 +107,7 @@ function SheetHeader({ title }: { title: string }) {
       <AppText role="heading" variant="subtitle" style={styles.title}>
         {title}
       </AppText>
-      <Touchable aria-label={t('common.close')} onPress={() => sheet.close()}>
+      <Touchable aria-label={t('common.close')} disabled={isBusy} onPress={() => sheet.close()}>
         <View style={styles.closeCircle}>
           <Icon name="close" size={18} />
         </View>
@@ -104,9 +118,7 @@ function SheetHeader({ title }: { title: string }) {
 
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    background: { ...corners.sheet, backgroundColor: colors.page },
-    handle: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-    handleIndicator: { width: 36, height: 5, opacity: 0.45, backgroundColor: colors.secondaryText },
+    background: { ...corners.sheet, backgroundColor: colors.page, pointerEvents: 'none' },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg },
     footer: {
       gap: spacing.md,

@@ -5,31 +5,23 @@ import { AppText } from './AppText';
 
 interface TabHeaderProps {
   title: string;
-  subtitle?: string;
   trailing?: ReactNode;
 }
 
-export function TabHeader({ title, subtitle, trailing }: TabHeaderProps) {
+export function TabHeader({ title, trailing }: TabHeaderProps) {
   return (
     <View style={styles.header}>
-      <View style={styles.titleLine}>
-        <AppText role="heading" variant="largeTitle">
-          {title}
-        </AppText>
-        {trailing}
-      </View>
-      {subtitle !== undefined && (
-        <AppText variant="label" color="secondaryText">
-          {subtitle}
-        </AppText>
-      )}
+      <AppText role="heading" variant="largeTitle">
+        {title}
+      </AppText>
+      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs },
-  titleLine: {
+  header: {
+    marginTop: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -28,7 +28,7 @@ interface RouteMapProps {
   bottomInset: number;
 }
 
-function buildScene(key: string, rides: Ride[], walkPolylines: string[]) {
+function buildDrawing(key: string, rides: Ride[], walkPolylines: string[]) {
   const walks = walkPolylines.map(decodePolyline).filter((points) => points.length > 0);
   if (rides.length === 0 && walks.length > 0) {
     return { key, geometry: buildWalkGeometry(walks), framedPoints: walks.flat() };
@@ -43,22 +43,24 @@ export function RouteMap({ rides, walkPolylines, from, to, bottomInset }: RouteM
   const insets = useSafeAreaInsets();
   const origin = useOrigin();
 
-  // Live results pass new arrays for the same route, so the scene is cached by value.
+  // Live results pass new arrays for the same route, so the drawing is cached by value.
   const rideKeys = rides.map((ride) => [ride.directionId, ride.fromStationId, ride.toStationId]);
-  const sceneKey = JSON.stringify([rideKeys, walkPolylines]);
-  const [scene, setScene] = useState(() => buildScene(sceneKey, rides, walkPolylines));
-  if (scene.key !== sceneKey) setScene(buildScene(sceneKey, rides, walkPolylines));
+  const drawingKey = JSON.stringify([rideKeys, walkPolylines]);
+  const [drawing, setDrawing] = useState(() => buildDrawing(drawingKey, rides, walkPolylines));
+  if (drawing.key !== drawingKey) setDrawing(buildDrawing(drawingKey, rides, walkPolylines));
 
+  const pins = buildRoutePins({ from, to }, origin);
   const hasRoute = rides.length > 0 || walkPolylines.length > 0;
   return (
     <MapCanvas
       label={t(hasRoute ? 'map.routeLabel' : 'map.networkLabel')}
-      geometry={scene.geometry}
-      pins={buildRoutePins({ from, to }, origin)}
+      geometry={drawing.geometry}
+      pins={pins}
       bottomInset={bottomInset}
       camera={{
-        key: `${scene.key}:${bottomInset}`,
-        bounds: calculateBounds(scene.framedPoints, MIN_VIEW_RADIUS_METERS),
+        // The walks change as the rider moves, which must not undo their panning and zooming.
+        key: JSON.stringify([rideKeys, walkPolylines.length, pins, bottomInset]),
+        bounds: calculateBounds(drawing.framedPoints, MIN_VIEW_RADIUS_METERS),
         padding: {
           top: insets.top + spacing.xxxl,
           bottom: bottomInset + spacing.xxl,

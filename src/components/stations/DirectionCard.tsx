@@ -14,7 +14,7 @@ import { useLineState } from '@/hooks/feed/useLineState';
 import { useClockValue } from '@/hooks/useClockValue';
 import type { PlatformIds } from '@/services/departures/visibleArrivals';
 import { formatLineTitle, getTerminusName } from '@/utils/labels';
-import { TrainList } from './TrainList';
+import { PlatformTrainList } from './PlatformTrainList';
 
 const AnimatedCard = Animated.createAnimatedComponent(Card);
 
@@ -29,7 +29,7 @@ export const DirectionCard = memo(function DirectionCard(props: DirectionCardPro
   return (
     <AnimatedCard layout={LinearTransition} style={styles.card}>
       <DirectionHeader {...platform} />
-      <TrainList {...platform} walkSeconds={lineState === 'closed' ? null : walkSeconds} />
+      <PlatformTrainList {...platform} walkSeconds={lineState === 'closed' ? null : walkSeconds} />
       <DirectionFooter {...platform} />
     </AnimatedCard>
   );

@@ -9,7 +9,7 @@ import { NoticeText } from '@/components/status/NoticeText';
 import { corners, spacing, TONE_COLORS } from '@/constants/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useSnapshot } from '@/hooks/feed/useSnapshot';
-import { usePastTime } from '@/hooks/status/usePastTime';
+import { usePastTime } from '@/hooks/usePastTime';
 import { getLineStatus, type LineStatus } from '@/services/status/lineStatus';
 import { formatNoticeHeadline, getNoticeTone } from '@/services/status/noticeLabels';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { spacing } from '@/constants/theme';
-import { Skeleton } from './Skeleton';
+import { Skeleton } from '@/components/common/Skeleton';
 
 const TITLE_WIDTHS = [110, 84, 132];
 const DIRECTION_WIDTHS = [120, 88];

@@ -7,7 +7,7 @@ import { formatNoTrainsReason } from '@/services/departures/departureLabels';
 import { isShortTurn, type PlatformIds } from '@/services/departures/visibleArrivals';
 import { getStationName, getTerminusName } from '@/utils/labels';
 import { ArrivalTime, type TimeSize } from './ArrivalTime';
-import { Skeleton } from './Skeleton';
+import { Skeleton } from '@/components/common/Skeleton';
 
 interface NextTrainProps extends PlatformIds {
   size: TimeSize;

@@ -7,7 +7,7 @@ import { spacing } from '@/constants/theme';
 import { useNoTrainsReason } from '@/hooks/stations/useServiceHours';
 import { formatNoTrainsReason } from '@/services/departures/departureLabels';
 import { MAX_TRAINS_PER_PLATFORM, type PlatformIds } from '@/services/departures/visibleArrivals';
-import { Skeleton } from './Skeleton';
+import { Skeleton } from '@/components/common/Skeleton';
 
 const REASON_ICONS = {
   beforeFirstTrain: 'moon-outline',

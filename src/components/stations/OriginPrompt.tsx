@@ -7,7 +7,7 @@ import { IconCircle } from '@/components/common/IconCircle';
 import { PillButton } from '@/components/common/PillButton';
 import { spacing } from '@/constants/theme';
 import { useLocationRequest } from '@/hooks/origin/useLocationRequest';
-import { useLocationStore } from '@/stores/locationStore';
+import { selectLocationProblem, useLocationStore } from '@/stores/locationStore';
 
 interface OriginPromptProps {
   title: string;
@@ -16,10 +16,9 @@ interface OriginPromptProps {
 
 export function MissingOriginPrompt() {
   const { t } = useTranslation();
-  const status = useLocationStore((location) => location.status);
-  const hasProblem = status !== 'ready' && status !== 'locating' && status !== 'undetermined';
-  const message = hasProblem
-    ? t('stations.origin.promptProblem', { problem: t(`common.location.${status}.title`) })
+  const problem = useLocationStore(selectLocationProblem);
+  const message = problem
+    ? t('stations.origin.promptProblem', { problem: t(`common.location.${problem}.title`) })
     : t('stations.origin.promptMessage');
   return <OriginPrompt title={t('stations.origin.promptTitle')} message={message} />;
 }

@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { Icon } from '@/components/common/Icon';
 import { LINE_STATE_ICONS } from '@/components/common/LineBadge';
-import { Skeleton } from '@/components/stations/Skeleton';
+import { Skeleton } from '@/components/common/Skeleton';
 import { network } from '@/constants/network';
 import { corners, spacing } from '@/constants/theme';
 import { useFeedState } from '@/hooks/feed/useFeedState';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { corners, spacing, TONE_COLORS } from '@/constants/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { usePastTime } from '@/hooks/status/usePastTime';
+import { usePastTime } from '@/hooks/usePastTime';
 import type { LineStatus } from '@/services/status/lineStatus';
 import { formatNoticeHeadline, getNoticeTone } from '@/services/status/noticeLabels';
 import { NoticeText } from './NoticeText';

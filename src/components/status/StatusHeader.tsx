@@ -6,7 +6,7 @@ import { CircleButton } from '@/components/common/CircleButton';
 import { TabHeader } from '@/components/common/TabHeader';
 import { useFeedState } from '@/hooks/feed/useFeedState';
 import { useSnapshot } from '@/hooks/feed/useSnapshot';
-import { usePastTime } from '@/hooks/status/usePastTime';
+import { usePastTime } from '@/hooks/usePastTime';
 import type { StatusSummary } from '@/services/status/lineStatus';
 
 interface SummaryLabelProps {

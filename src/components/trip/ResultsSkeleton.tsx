@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { Skeleton } from '@/components/stations/Skeleton';
+import { Skeleton } from '@/components/common/Skeleton';
 import { spacing } from '@/constants/theme';
 
 export function ResultsSkeleton() {

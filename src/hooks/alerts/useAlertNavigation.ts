@@ -6,7 +6,8 @@ export function useAlertNavigation(alert: StoredAlert) {
   const navigation = useNavigation();
   const { stationId, directionId, ...departure } = getTrainStop(alert);
   const routeId = alert.routeId ?? undefined;
-  const setupParams = { stationId, directionId, routeId, walkOrigin: alert.walkOrigin };
+  const walkOrigin = alert.walkOrigin?.isDevicePosition ? undefined : alert.walkOrigin;
+  const setupParams = { stationId, directionId, routeId, walkOrigin };
 
   return {
     openAlert: () => navigation.navigate('AlertSetup', { ...setupParams, departure }),

@@ -12,14 +12,14 @@ import {
 /** Asks for one position of the device, and leaves the rider's origin mode as it is. */
 export function useDeviceFixRequest(onFix: (coordinates: Coordinates) => void) {
   const { locationSource } = useDependencies();
-  const { status, deviceOrigin, requestCount } = useLocationStore();
+  const { status, deviceOrigin, watchRestartCount } = useLocationStore();
   const [isRequested, setIsRequested] = useState(false);
   const isWatching = useIsScreenActive() && isRequested;
   const reportFix = useEffectEvent(onFix);
 
   useEffect(
     () => (isWatching ? startLocationWatch(locationSource) : undefined),
-    [isWatching, locationSource, requestCount],
+    [isWatching, locationSource, watchRestartCount],
   );
 
   useEffect(() => {

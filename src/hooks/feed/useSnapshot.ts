@@ -2,7 +2,9 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { fetchSnapshot, type SnapshotName, type Snapshots } from '@/services/feed/snapshotService';
+import { isConnectionError } from '@/services/relay/relayClient';
 import { correctClockDrift } from '@/stores/clockStore';
+import { useDeviceStore } from '@/stores/deviceStore';
 import { cacheSnapshot, useSnapshotCacheStore } from '@/stores/snapshotCacheStore';
 
 export const POLL_INTERVALS_MS: Record<SnapshotName, number> = {
@@ -15,8 +17,10 @@ export const POLL_INTERVALS_MS: Record<SnapshotName, number> = {
 /** Moving between screens within this time does not fetch again. */
 const STALE_TIME_MS = 3000;
 
+export const SNAPSHOT_QUERY_KEY = ['snapshot'];
+
 export function getSnapshotQueryKey(name: SnapshotName) {
-  return ['snapshot', name];
+  return [...SNAPSHOT_QUERY_KEY, name];
 }
 
 function useSnapshotOptions<Name extends SnapshotName>(name: Name) {
@@ -25,10 +29,14 @@ function useSnapshotOptions<Name extends SnapshotName>(name: Name) {
     queryKey: getSnapshotQueryKey(name),
     async queryFn() {
       const snapshot = await fetchSnapshot(relayClient, name);
+      useDeviceStore.setState({ isOnline: true });
       correctClockDrift();
       cacheSnapshot(name, snapshot);
       return snapshot;
     },
+    // The first request after a resume often meets a connection that the system has closed.
+    retry: (failureCount, error) => failureCount === 0 && isConnectionError(error),
+    retryDelay: 0,
     initialData: () => useSnapshotCacheStore.getState().snapshots[name],
     initialDataUpdatedAt: 0,
     staleTime: STALE_TIME_MS,

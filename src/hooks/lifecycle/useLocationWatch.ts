@@ -6,16 +6,20 @@ import {
   recordLocationAccess,
   recordLocationFix,
   recordLocationTimeout,
+  restartLocationWatch,
   useLocationStore,
 } from '@/stores/locationStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 const FIRST_FIX_TIMEOUT_MS = 15_000;
+/** A watch is silent both at rest and underground. Only at rest does a new one report a fix. */
+const WATCH_RESTART_INTERVAL_MS = 60_000;
 
 export function startLocationWatch(locationSource: LocationSource): () => void {
   let isStopped = false;
   let stopWatch: (() => void) | undefined;
   const timeoutId = setTimeout(recordLocationTimeout, FIRST_FIX_TIMEOUT_MS);
+  const restartTimeoutId = setTimeout(restartLocationWatch, WATCH_RESTART_INTERVAL_MS);
 
   locationSource.getAccess().then((access) => {
     if (isStopped) return;
@@ -26,6 +30,7 @@ export function startLocationWatch(locationSource: LocationSource): () => void {
   return () => {
     isStopped = true;
     clearTimeout(timeoutId);
+    clearTimeout(restartTimeoutId);
     stopWatch?.();
   };
 }
@@ -35,10 +40,10 @@ export function useLocationWatch(): void {
   const { locationSource } = useDependencies();
   const isForeground = useDeviceStore((device) => device.isForeground);
   const isGpsMode = useSettingsStore((settings) => settings.originMode === 'gps');
-  const requestCount = useLocationStore((location) => location.requestCount);
+  const watchRestartCount = useLocationStore((location) => location.watchRestartCount);
 
   useEffect(
     () => (isForeground && isGpsMode ? startLocationWatch(locationSource) : undefined),
-    [locationSource, isForeground, isGpsMode, requestCount],
+    [locationSource, isForeground, isGpsMode, watchRestartCount],
   );
 }

@@ -13,9 +13,9 @@ import {
 import { PRESS_RADIUS_POINTS } from '@/services/map/pressTarget';
 import type { Rectangle } from '@/services/map/rectangle';
 
-const GLIDE_TIMING = { duration: 350, easing: Easing.out(Easing.cubic) };
-/** A released pan glides as far as its velocity would carry it in this time. */
-const GLIDE_SECONDS = 0.12;
+const VIEWPORT_TIMING = { duration: 350, easing: Easing.out(Easing.cubic) };
+/** A released pan continues as far as its velocity would carry it in this time. */
+const INERTIA_SECONDS = 0.12;
 const MAX_TAP_DISTANCE = 16;
 const MAX_DOUBLE_TAP_DELAY_MS = 220;
 
@@ -27,15 +27,15 @@ export function useDiagramViewport(
   const viewport = useSharedValue(clampViewport({ x: frame.x, y: frame.y, zoom: 1 }, frame));
   const [isZoomed, setIsZoomed] = useState(false);
 
-  function glideTo(target: Viewport) {
+  function animateViewport(target: Viewport) {
     'worklet';
-    viewport.set(withTiming({ ...clampViewport(target, frame) }, GLIDE_TIMING));
+    viewport.set(withTiming({ ...clampViewport(target, frame) }, VIEWPORT_TIMING));
     scheduleOnRN(setIsZoomed, target.zoom > 1);
   }
 
   // A notice that appears above the diagram must not cover its first stations.
   const alignToFrameTop = useEffectEvent((y: number) => {
-    if (!isZoomed) glideTo({ x: frame.x, y, zoom: 1 });
+    if (!isZoomed) animateViewport({ x: frame.x, y, zoom: 1 });
   });
   useEffect(() => alignToFrameTop(frame.y), [frame.y]);
 
@@ -48,7 +48,11 @@ export function useDiagramViewport(
     })
     .onEnd(({ velocityX, velocityY }) => {
       const { x, y, zoom } = viewport.get();
-      glideTo({ x: x + velocityX * GLIDE_SECONDS, y: y + velocityY * GLIDE_SECONDS, zoom });
+      animateViewport({
+        x: x + velocityX * INERTIA_SECONDS,
+        y: y + velocityY * INERTIA_SECONDS,
+        zoom,
+      });
     });
 
   const pinch = Gesture.Pinch()
@@ -67,7 +71,7 @@ export function useDiagramViewport(
     .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
     .onStart(({ x, y }) => {
       const zoom = viewport.get().zoom > 1 ? 1 : DOUBLE_TAP_ZOOM;
-      glideTo(zoomViewport(viewport.get(), zoom, { x, y }));
+      animateViewport(zoomViewport(viewport.get(), zoom, { x, y }));
     });
 
   const tap = Gesture.Tap()

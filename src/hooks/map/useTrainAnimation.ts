@@ -23,16 +23,16 @@ export function useTrainAnimation(isIncluded?: PositionFilter): TrainAnimation {
 
   useEffect(() => {
     if (!isActive) return undefined;
-    function planMoves() {
+    function updateMotions() {
       const nowMs = getNowMs();
       setMotions((previousMotions) => {
         const nextMotions = updateTrainMotions(network, previousMotions, positions, nowMs);
         return nextMotions.length > 0 ? nextMotions : NO_MOTIONS;
       });
     }
-    planMoves();
+    updateMotions();
     // When a poll is late or lost, markers continue from the last one.
-    const intervalId = setInterval(planMoves, MOVE_DURATION_MS);
+    const intervalId = setInterval(updateMotions, MOVE_DURATION_MS);
     return () => clearInterval(intervalId);
   }, [isActive, positions]);
 

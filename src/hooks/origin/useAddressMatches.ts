@@ -13,7 +13,6 @@ export function useAddressMatches(query: string): AddressMatch[] | undefined {
     queryKey: ['addresses', query, streets?.etag],
     queryFn: isSearchable ? () => streets.geocoder.findAddresses(query).catch(() => []) : skipToken,
     placeholderData: keepPreviousData,
-    networkMode: 'always',
     gcTime: 0,
   });
   return isSearchable ? data : undefined;

@@ -35,7 +35,6 @@ function useWalks(origin: Coordinates | null, stations: Station[]): WalksResult 
     queryKey: ['walks', origin && getOriginKey(origin), stationIds, streets?.etag],
     queryFn: () => (origin ? loadWalks(origin, stations, streets?.router, walkCache) : []),
     placeholderData: keepPreviousData,
-    networkMode: 'always',
     gcTime: 0,
   });
 

@@ -29,7 +29,7 @@ export function sendCancellation(client: RelayClient, alertId: string): Promise<
   return client.sendRequest(request, leaveAlertSchema).catch(ignoreNotFound);
 }
 
-export async function sendDeletion(client: RelayClient, installId: string): Promise<void> {
+export async function deleteInstallAlerts(client: RelayClient, installId: string): Promise<void> {
   const request = { method: 'DELETE', url: '/alerts', params: { installId } };
   await client.sendRequest(request, emptyBodySchema);
 }

@@ -50,7 +50,7 @@ export function createTimeChoice(nowMs: number): TrainChoice {
   return { kind: 'time', timeMs: (Math.ceil(nowMs / HALF_HOUR_MS) + 1) * HALF_HOUR_MS };
 }
 
-function followDeparture(stop: TrainStop, conditions: PlatformConditions): ChosenTrain {
+function resolveDeparture(stop: TrainStop, conditions: PlatformConditions): ChosenTrain {
   const liveTrain = stop.trainId === null ? undefined : findLiveTrain(stop, conditions);
   const { trainId, arrivalMs } = liveTrain ?? stop;
   if (liveTrain) {
@@ -99,7 +99,7 @@ export function resolveTrainChoice(query: TrainChoiceQuery): TrainChoiceResult {
   const conditions = createConditionsLookup(network, feed, nowMs)(query);
   if (!conditions || conditions.lineState === 'closed') return { kind: 'noTrains' };
   if (choice.kind === 'departure') {
-    const train = followDeparture({ stationId, directionId, ...choice }, conditions);
+    const train = resolveDeparture({ stationId, directionId, ...choice }, conditions);
     return { kind: 'found', train };
   }
 

@@ -25,7 +25,7 @@ const OVERVIEW_METERS_PER_POINT = 36;
 const DETAIL_METERS_PER_POINT = 13;
 const MAX_SINGLE_LINE_LENGTH = 12;
 const TRACK_CLEARANCE_POINTS = 4;
-const MAX_LABEL_REACH_POINTS = 100;
+const LABEL_SEARCH_RADIUS_POINTS = 100;
 /** Covering another label hides it, which is worse than covering this many track points. */
 const LABEL_OVERLAP_COST = 50;
 
@@ -52,7 +52,7 @@ function calculateOverlapCost(box: Rectangle, { trackPoints, labelBoxes }: Obsta
 
 function selectPlacement(stationPoint: PlanarPoint, textLines: string[], obstacles: Obstacles) {
   const trackPoints = obstacles.trackPoints.filter(
-    (point) => calculatePlanarDistance(point, stationPoint) < MAX_LABEL_REACH_POINTS,
+    (point) => calculatePlanarDistance(point, stationPoint) < LABEL_SEARCH_RADIUS_POINTS,
   );
   return (Object.keys(ANCHOR_DIRECTIONS) as LabelAnchor[])
     .map((anchor) => {
@@ -63,7 +63,11 @@ function selectPlacement(stationPoint: PlanarPoint, textLines: string[], obstacl
     .reduce((best, placement) => (placement.cost < best.cost ? placement : best));
 }
 
-function placeLabelsAtScale(stations: MapStation[], tracks: Coordinates[], metersPerPoint: number) {
+function layOutLabelsAtScale(
+  stations: MapStation[],
+  tracks: Coordinates[],
+  metersPerPoint: number,
+) {
   if (!stations[0]) return [];
   const { projectPoint } = createPlanarProjection(stations[0]);
   function projectToScreen(coordinates: Coordinates): PlanarPoint {
@@ -89,7 +93,7 @@ function placeLabelsAtScale(stations: MapStation[], tracks: Coordinates[], meter
       textAlign: getTextAlign(anchor),
       group: isMajor ? 'major' : 'minor',
     };
-    return { label, isClear: cost === 0 };
+    return { label, hasNoOverlap: cost === 0 };
   });
 }
 
@@ -100,9 +104,9 @@ function placeLabelsAtScale(stations: MapStation[], tracks: Coordinates[], meter
 export function placeStationLabels(stations: MapStation[], tracks: Coordinates[]): StationLabel[] {
   const majorStations = stations.filter((station) => station.isMajor);
   const orderedStations = [...majorStations, ...stations.filter((station) => !station.isMajor)];
-  const overviewLabels = placeLabelsAtScale(majorStations, tracks, OVERVIEW_METERS_PER_POINT)
-    .filter(({ isClear }) => isClear)
+  const overviewLabels = layOutLabelsAtScale(majorStations, tracks, OVERVIEW_METERS_PER_POINT)
+    .filter(({ hasNoOverlap }) => hasNoOverlap)
     .map(({ label }) => ({ ...label, group: 'overview' as const }));
-  const detailPlacements = placeLabelsAtScale(orderedStations, tracks, DETAIL_METERS_PER_POINT);
+  const detailPlacements = layOutLabelsAtScale(orderedStations, tracks, DETAIL_METERS_PER_POINT);
   return [...overviewLabels, ...detailPlacements.map(({ label }) => label)];
 }

@@ -11,6 +11,8 @@ const MINOR_ROAD_CLASSES = [
   'motorway_link',
   'trunk_link',
   'primary_link',
+  'secondary_link',
+  'tertiary_link',
   'street',
   'street_limited',
   'pedestrian',

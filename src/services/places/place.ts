@@ -8,6 +8,8 @@ export const placeSchema = z.object({
   lon: z.number(),
   neighbourhood: z.string().optional(),
   stationId: z.string().optional(),
+  /** True for a copy of the device's position, which is outdated once the rider moves. */
+  isDevicePosition: z.boolean().optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
 

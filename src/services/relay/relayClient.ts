@@ -1,5 +1,5 @@
 import { relayErrorSchema } from '@bora/core';
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import { recordServerTime } from './serverClock';
 
@@ -18,6 +18,10 @@ export class RelayRefusalError extends Error {
 export interface RelayClient {
   /** Rejects on a refusal, a timeout, a network error or a body that fails `schema`. */
   sendRequest<Body>(request: AxiosRequestConfig, schema: z.ZodType<Body>): Promise<Body>;
+}
+
+export function isConnectionError(error: unknown): boolean {
+  return isAxiosError(error) && error.code === AxiosError.ERR_NETWORK;
 }
 
 function parseRefusal(error: unknown): RelayRefusalError | null {

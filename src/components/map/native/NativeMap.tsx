@@ -7,6 +7,8 @@ import {
   type PressEvent,
 } from '@maplibre/maplibre-react-native';
 import { useImperativeHandle, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
 import { DETAIL_MIN_ZOOM } from '@/services/map/labelLayers';
 import { MAX_ZOOM, MIN_ZOOM } from '@/services/map/camera';
@@ -23,6 +25,9 @@ export function NativeMap({ ref, ...props }: MapViewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const [isDetailZoom, setIsDetailZoom] = useState(false);
   const hasGlyphs = !useHasGlyphFailure() && baseStyle.glyphs !== undefined;
+  const insets = useSafeAreaInsets();
+  // On Android, MapLibre adds the safe area to the compass position itself.
+  const appliedTopInset = Platform.OS === 'android' ? insets.top : 0;
   const drawnOverlays = overlays.filter((overlay) => hasGlyphs || overlay.id !== 'labels');
 
   useImperativeHandle(ref, () => ({
@@ -52,7 +57,7 @@ export function NativeMap({ ref, ...props }: MapViewProps) {
       touchPitch={false}
       compass
       compassHiddenFacingNorth
-      compassPosition={{ top: initialCamera.padding.top, right: spacing.md }}
+      compassPosition={{ top: initialCamera.padding.top - appliedTopInset, right: spacing.md }}
       onDidFinishLoadingStyle={onReady}
       onRegionDidChange={({ nativeEvent }) => setIsDetailZoom(nativeEvent.zoom >= DETAIL_MIN_ZOOM)}
       onPress={({ nativeEvent }) => void handlePress(nativeEvent)}

@@ -5,11 +5,11 @@ import type { PlatformIds } from '@/services/departures/visibleArrivals';
 import { NoTrainsRow } from './NoTrainsRow';
 import { TrainRow } from './TrainRow';
 
-interface TrainListProps extends PlatformIds {
+interface PlatformTrainListProps extends PlatformIds {
   walkSeconds: number | null;
 }
 
-export function TrainList({ walkSeconds, ...platform }: TrainListProps) {
+export function PlatformTrainList({ walkSeconds, ...platform }: PlatformTrainListProps) {
   const { arrivals, isLive } = usePlatformArrivals(platform);
   if (arrivals.length === 0) return <NoTrainsRow {...platform} />;
 

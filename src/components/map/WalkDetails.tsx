@@ -9,13 +9,13 @@ import { spacing } from '@/constants/theme';
 import { formatWalkDistance } from '@/services/map/walkDistance';
 import { formatDuration, formatWalkDuration } from '@/utils/labels';
 
-export function WalkFacts({ origin, walk }: { origin: Origin; walk: WalkEstimate }) {
+export function WalkDetails({ origin, walk }: { origin: Origin; walk: WalkEstimate }) {
   const { t } = useTranslation();
   const descentSeconds = estimateDescentSeconds(getStation(network, walk.stationId));
 
   return (
     <>
-      <Fact
+      <WalkDetailRow
         icon="walk"
         title={t('map.walk.toPlatform', { duration: formatWalkDuration(t, walk) })}
         detail={t('map.walk.summary', {
@@ -24,13 +24,13 @@ export function WalkFacts({ origin, walk }: { origin: Origin; walk: WalkEstimate
         })}
       />
       {walk.isApproximate ? (
-        <Fact
+        <WalkDetailRow
           icon="resize"
           title={t('map.walk.straightLine')}
           detail={t('map.walk.noStreetPath')}
         />
       ) : (
-        <Fact
+        <WalkDetailRow
           icon="enter"
           title={
             walk.entranceName
@@ -44,9 +44,9 @@ export function WalkFacts({ origin, walk }: { origin: Origin; walk: WalkEstimate
   );
 }
 
-function Fact({ icon, title, detail }: { icon: IconName; title: string; detail: string }) {
+function WalkDetailRow({ icon, title, detail }: { icon: IconName; title: string; detail: string }) {
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={styles.row}>
       <IconCircle icon={icon} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
@@ -59,6 +59,6 @@ function Fact({ icon, title, detail }: { icon: IconName; title: string; detail: 
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });

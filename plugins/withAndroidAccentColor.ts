@@ -1,7 +1,7 @@
 import { AndroidConfig, withAndroidStyles, type ConfigPlugin } from 'expo/config-plugins';
 
 /** Gives native controls, such as the time picker, `primaryColor` instead of AppCompat's teal. */
-const withAndroidAccentColour: ConfigPlugin = (config) =>
+const withAndroidAccentColor: ConfigPlugin = (config) =>
   withAndroidStyles(config, (mod) => {
     mod.modResults = AndroidConfig.Styles.assignStylesValue(mod.modResults, {
       add: true,
@@ -12,4 +12,4 @@ const withAndroidAccentColour: ConfigPlugin = (config) =>
     return mod;
   });
 
-export default withAndroidAccentColour;
+export default withAndroidAccentColor;
