@@ -30,6 +30,11 @@ export function roundToMinutes(seconds: number): number {
   return seconds > 0 ? Math.max(1, Math.round(seconds / 60)) : 0;
 }
 
+/** For advice: "Leave in 2 min" must never promise more time than there is. */
+export function floorToMinute(seconds: number): number {
+  return seconds - (seconds % 60);
+}
+
 /** "7 min" or "1 h 05 min" */
 export function formatDuration(t: TFunction, seconds: number): string {
   const minutes = roundToMinutes(seconds);

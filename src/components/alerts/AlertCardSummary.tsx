@@ -7,7 +7,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { spacing } from '@/constants/theme';
 import { useClockValue } from '@/hooks/useClockValue';
 import { isCountdownShown, type AlertCardState } from '@/services/alerts/alertCardState';
-import { calculateRemainingSeconds } from '@/services/alerts/alertTime';
+import { calculateRemainingSeconds } from '@/utils/relativeTime';
 import type { StoredAlert } from '@/services/alerts/storedAlert';
 import {
   formatSpokenDuration,

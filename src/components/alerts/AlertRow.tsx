@@ -9,7 +9,7 @@ import { network } from '@/constants/network';
 import { spacing } from '@/constants/theme';
 import { useAlertNavigation } from '@/hooks/alerts/useAlertNavigation';
 import { useClockValue } from '@/hooks/useClockValue';
-import { isTomorrow } from '@/services/alerts/alertTime';
+import { isTomorrow } from '@/utils/relativeTime';
 import { getAlertStatus, isAlertEnabled, type StoredAlert } from '@/services/alerts/storedAlert';
 import { cancelAlert } from '@/stores/alertsStore';
 import { getStationName, getTerminusName } from '@/utils/labels';

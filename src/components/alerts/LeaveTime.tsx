@@ -9,7 +9,7 @@ import {
   calculateRemainingSeconds,
   isTomorrow,
   isWithinCountdownRange,
-} from '@/services/alerts/alertTime';
+} from '@/utils/relativeTime';
 import { formatDuration, formatSpokenDuration } from '@/utils/labels';
 
 type LeaveTimeProps = Pick<AlertSchedule, 'leaveAtMs' | 'timeSource'>;

@@ -7,7 +7,7 @@ import { useWalkOriginLabel } from '@/hooks/alerts/useWalkOriginLabel';
 import { useClockValue } from '@/hooks/useClockValue';
 import type { AlertSetupParams } from '@/navigation/routes';
 import type { AlertPlan } from '@/services/alerts/alertPlan';
-import { isWithinCountdownRange } from '@/services/alerts/alertTime';
+import { isWithinCountdownRange } from '@/utils/relativeTime';
 
 interface WalkOriginRowProps {
   params: AlertSetupParams;

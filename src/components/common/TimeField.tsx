@@ -1,7 +1,8 @@
-import { getNextOccurrenceMs, isSameLocalDay } from '@bora/core';
+import { getNextOccurrenceMs } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { useDependencies, type TimePickerProps } from '@/contexts/DependenciesContext';
 import { getNowMs } from '@/services/relay/serverClock';
+import { isTomorrow } from '@/utils/relativeTime';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -14,7 +15,7 @@ export function TimeField({ label, valueMs, onChange }: TimePickerProps) {
     <ListRow
       leading={<Icon name="time-outline" color="accent" />}
       title={label}
-      subtitle={t(isSameLocalDay(valueMs, getNowMs()) ? 'common.today' : 'common.tomorrow')}
+      subtitle={t(isTomorrow(valueMs, getNowMs()) ? 'common.tomorrow' : 'common.today')}
       trailing={
         <TimePicker
           label={label}

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import type { ColorName } from '@/constants/theme';
 import { useClockValue } from '@/hooks/useClockValue';
 import { getDepartureStatus, type DepartureStatus } from '@/services/trip/departureStatus';
-import { formatDuration, formatSpokenDuration } from '@/utils/labels';
+import { floorToMinute, formatDuration, formatSpokenDuration } from '@/utils/labels';
 import { formatDepartureStatus } from './routeLabels';
 
 const STATUS_COLORS: Record<DepartureStatus['kind'], ColorName> = {
@@ -21,11 +21,6 @@ interface DepartureLabelProps {
   isLive: boolean;
   /** The large label counts down in m:ss, the small one in minutes. */
   size: 'small' | 'large';
-}
-
-/** Rounds down: "Leave in 2 min" must never promise more time than there is. */
-function floorToMinute(seconds: number): number {
-  return seconds - (seconds % 60);
 }
 
 export function DepartureLabel({ summary, isLive, size }: DepartureLabelProps) {

@@ -3,6 +3,7 @@ import { Banner } from '@/components/common/Banner';
 import { LINE_STATE_ICONS } from '@/components/common/LineBadge';
 import { useLineState } from '@/hooks/feed/useLineState';
 import { useSnapshot } from '@/hooks/feed/useSnapshot';
+import { getLineStatus } from '@/services/status/lineStatus';
 import { getLineName } from '@/utils/labels';
 
 /** Says why routes avoid a line, also when the operator gives no notice. */
@@ -11,7 +12,7 @@ export function LineNoticeBanner({ lineId }: { lineId: string }) {
   const lineState = useLineState(lineId);
   const noticeBody = useSnapshot(
     'status',
-    ({ notices }) => notices.find(({ lineIds }) => lineIds.includes(lineId))?.body,
+    (status) => getLineStatus(status, lineId).notices[0]?.body,
   );
   if (lineState !== 'disrupted' && lineState !== 'closed') return null;
 

@@ -7,6 +7,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetGrabber } from '@/components/common/SheetGrabber';
 import { TranslucentPanel } from '@/components/common/TranslucentPanel';
 import { corners, SHEET_SPRING, spacing, type Theme } from '@/constants/theme';
 import { useStyleSheet } from '@/hooks/useStyleSheet';
@@ -72,7 +73,6 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 /** Also a button, so that the sheet can be resized without dragging. */
 function SheetHandle() {
   const { t } = useTranslation();
-  const styles = useStyleSheet(buildStyles);
   const sheet = useBottomSheet();
 
   function toggleHeight() {
@@ -86,9 +86,8 @@ function SheetHandle() {
       aria-label={t('trip.resizePanel')}
       hitSlop={spacing.md}
       onPress={toggleHeight}
-      style={styles.handle}
     >
-      <View style={styles.handleIndicator} />
+      <SheetGrabber />
     </Pressable>
   );
 }
@@ -97,13 +96,5 @@ const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
     background: { ...corners.sheet, borderWidth: 0, pointerEvents: 'none' },
-    handle: { alignItems: 'center', paddingVertical: spacing.sm },
-    handleIndicator: {
-      ...corners.pill,
-      width: 36,
-      height: 5,
-      opacity: 0.45,
-      backgroundColor: colors.secondaryText,
-    },
     content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   });

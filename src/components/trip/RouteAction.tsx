@@ -1,18 +1,33 @@
-import { formatClockTime, getLeaveAdvice, summarizeRoute } from '@bora/core';
+import {
+  calculateDistanceMeters,
+  formatClockTime,
+  getLeaveAdvice,
+  summarizeRoute,
+  type Origin,
+} from '@bora/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/common/PillButton';
 import { useRouteAlert } from '@/hooks/alerts/useRouteAlert';
+import { useOrigin } from '@/hooks/origin/useOrigin';
 import { useClockValue } from '@/hooks/useClockValue';
 import type { ScreenProps } from '@/navigation/routes';
+import type { Place } from '@/services/places/place';
 import { findNextTrainRoute } from '@/services/trip/routeUpdates';
 import type { TripFeed } from '@/services/trip/tripQuery';
 import { storeRoute, updateStoredRoute, type StoredRoute } from '@/stores/routesStore';
 import { updateTrip } from '@/stores/tripStore';
 
+const START_RADIUS_METERS = 100;
+
 interface RouteActionProps {
   storedRoute: StoredRoute;
   feed: TripFeed;
+}
+
+function hasLeftStart(start: Place, origin: Origin | null): boolean {
+  if (!start.isDevicePosition || !origin) return false;
+  return calculateDistanceMeters(start, origin) > START_RADIUS_METERS;
 }
 
 /** Route detail's one button, which depends on whether the route can still be taken. */
@@ -21,20 +36,21 @@ export function RouteAction({ storedRoute, feed }: RouteActionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'RouteDetail'>['navigation']>();
   const alert = useRouteAlert(routeId);
+  const origin = useOrigin();
   const { firstRide, leadTime } = summarizeRoute(route);
   const isUnreachable = useClockValue(
     (nowMs) => getLeaveAdvice(firstRide.startMs, leadTime, nowMs).kind === 'unreachable',
   );
 
-  function planAgain() {
-    updateTrip({ from, to, time: { mode: 'now' } });
+  function replanTrip() {
+    updateTrip({ from: from.isDevicePosition ? 'origin' : from, to, time: { mode: 'now' } });
     navigation.popTo('Tabs', { screen: 'Trip' });
   }
 
   function showNextTrain() {
-    const nextRoute = findNextTrainRoute(route, feed);
+    const nextRoute = hasLeftStart(from, origin) ? null : findNextTrainRoute(route, feed);
     if (nextRoute) navigation.setParams({ routeId: storeRoute({ route: nextRoute, from, to }) });
-    else planAgain();
+    else replanTrip();
   }
 
   function openAlertSetup() {
@@ -45,11 +61,11 @@ export function RouteAction({ storedRoute, feed }: RouteActionProps) {
       directionId: firstRide.directionId,
       departure: { trainId: firstRide.trainId, arrivalMs: firstRide.startMs },
       // A route that starts on a platform has no walk, so the alert uses the rider's origin.
-      walkOrigin: leadTime.walkSeconds > 0 ? from : undefined,
+      walkOrigin: leadTime.walkSeconds > 0 && !from.isDevicePosition ? from : undefined,
     });
   }
 
-  if (isInterrupted) return <PillButton label={t('trip.detail.replan')} onPress={planAgain} />;
+  if (isInterrupted) return <PillButton label={t('trip.detail.replan')} onPress={replanTrip} />;
   if (alert) {
     const label = t('trip.detail.alertSet', { time: formatClockTime(Date.parse(alert.leaveAt)) });
     return (

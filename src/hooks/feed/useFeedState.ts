@@ -12,7 +12,9 @@ function subscribeToConditions(queryClient: QueryClient, listener: () => void): 
   const unsubscribeFunctions = [
     useClockStore.subscribe(listener),
     useDeviceStore.subscribe(listener),
-    queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+    queryClient.getQueryCache().subscribe(({ type }) => {
+      if (type === 'updated') notifyManager.schedule(listener);
+    }),
   ];
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

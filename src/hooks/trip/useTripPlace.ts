@@ -10,5 +10,7 @@ export function useTripPlace(field: 'from' | 'to'): Place | null {
   const origin = useOrigin();
   const endpoint = useTripStore((trip) => trip[field]);
   if (endpoint !== 'origin') return endpoint;
-  return origin && { label: getOriginLabel(t, origin), lat: origin.lat, lon: origin.lon };
+  if (!origin) return null;
+  const { lat, lon, mode } = origin;
+  return { label: getOriginLabel(t, origin), lat, lon, isDevicePosition: mode === 'gps' };
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useIsOriginCurrent } from '@/hooks/origin/useOrigin';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import type { Place } from '@/services/places/place';
 import { buildTripPlan, type TripPlan } from '@/services/trip/tripPlan';
 import { createTripQuery } from '@/services/trip/tripQuery';
@@ -15,8 +16,8 @@ function useCurrentPlan(from: Place | null, to: Place | null): TripPlan | null {
   const access = useEndpointWalks(from);
   const egress = useEndpointWalks(to);
   const { walk, isPending: isWalkPending } = useDirectWalk(from, to);
-  const isReady =
-    from !== null && to !== null && !(access.isPending || egress.isPending || isWalkPending);
+  const isPending = access.isPending || egress.isPending || isWalkPending;
+  const isReady = useIsScreenActive() && from !== null && to !== null && !isPending;
 
   return useMemo(() => {
     if (!isReady) return null;

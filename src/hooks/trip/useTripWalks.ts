@@ -30,7 +30,6 @@ export function useDirectWalk(from: Coordinates | null, to: Coordinates | null) 
     queryKey: ['directWalk', from && getOriginKey(from), to && getOriginKey(to), streets?.etag],
     queryFn: () => (from && to ? loadDirectWalk(from, to, streets?.router) : null),
     select: (walk) => walk && { ...walk, seconds: scaleWalkSeconds(walk.seconds, pace) },
-    networkMode: 'always',
     gcTime: 0,
   });
   return { walk: data ?? null, isPending };

@@ -1,6 +1,6 @@
 import { createConditionsLookup, isAlertActive, type AlertFeed, type LineState } from '@bora/core';
 import { network } from '@/constants/network';
-import { isTomorrow, isWithinCountdownRange } from './alertTime';
+import { isTomorrow, isWithinCountdownRange } from '@/utils/relativeTime';
 import { getTrainStop, type StoredAlert } from './storedAlert';
 import { findLiveTrain } from './trainStop';
 

@@ -1,6 +1,6 @@
 import { formatClockTime, type LeaveAdvice } from '@bora/core';
 import type { TFunction } from 'i18next';
-import { formatDuration, formatSpokenDuration } from '@/utils/labels';
+import { floorToMinute, formatDuration, formatSpokenDuration } from '@/utils/labels';
 import type { NoTrainsReason } from './noTrainsReason';
 
 interface AdviceLabel {
@@ -14,8 +14,7 @@ export function formatAdvice(t: TFunction, advice: LeaveAdvice): AdviceLabel {
     return { text, spokenText: text };
   }
 
-  // Rounding up would make the rider late.
-  const flooredSeconds = advice.seconds - (advice.seconds % 60);
+  const flooredSeconds = floorToMinute(advice.seconds);
   const duration =
     flooredSeconds > 0
       ? formatDuration(t, flooredSeconds)
@@ -29,6 +28,6 @@ export function formatAdvice(t: TFunction, advice: LeaveAdvice): AdviceLabel {
 
 export function formatNoTrainsReason(t: TFunction, reason: NoTrainsReason): string {
   return reason.kind === 'beforeFirstTrain'
-    ? t('stations.noTrains.beforeFirstTrain', { time: formatClockTime(reason.firstTrainMs) })
+    ? t('stations.firstTrain', { time: formatClockTime(reason.firstTrainMs) })
     : t(`stations.noTrains.${reason.kind}`);
 }

@@ -1,4 +1,5 @@
-import { getLeaveAdvice, isSameLocalDay, type RouteSummary } from '@bora/core';
+import { getLeaveAdvice, type RouteSummary } from '@bora/core';
+import { isTomorrow } from '@/utils/relativeTime';
 
 export type DepartureStatus =
   | { kind: 'leaveIn'; seconds: number }
@@ -16,8 +17,7 @@ export function getDepartureStatus(
   const { firstRide, leadTime, leaveAtMs } = summary;
   if (firstRide.startMs < nowMs) return { kind: 'departed' };
 
-  const getDay = (timeMs: number) =>
-    timeMs < nowMs || isSameLocalDay(timeMs, nowMs) ? 'today' : 'tomorrow';
+  const getDay = (timeMs: number) => (isTomorrow(timeMs, nowMs) ? 'tomorrow' : 'today');
   const advice = getLeaveAdvice(firstRide.startMs, leadTime, nowMs);
   if (advice.kind === 'unreachable' || leadTime.walkSeconds === 0) {
     return { kind: 'trainAt', timeMs: firstRide.startMs, day: getDay(firstRide.startMs) };
