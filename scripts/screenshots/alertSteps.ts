@@ -35,11 +35,3 @@ export async function seedAlerts(app: AppSession, alerts: StoredAlert[]): Promis
     { alerts: { alerts }, snapshotCache },
   );
 }
-
-export function pressButton({ page }: AppSession, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
-
-export function waitForText({ page }: AppSession, text: string): Promise<void> {
-  return page.getByText(text).last().waitFor();
-}

@@ -16,3 +16,7 @@ export async function takeFeedDown(app: AppSession): Promise<void> {
   await app.sendCommand({ type: 'setFeedDown', isEnabled: true });
   await app.advanceClock(FEED_DOWN_THRESHOLD_MS / 1000 + 1);
 }
+
+export function pressButton({ page }: AppSession, name: string): Promise<void> {
+  return page.getByRole('button', { name }).last().click();
+}

@@ -1,6 +1,7 @@
 import { formatClockTime, getArrivalTimeMs } from '@bora/core';
-import { buildAlert, pressButton, seedAlerts, waitForText } from '../alertSteps';
+import { buildAlert, seedAlerts } from '../alertSteps';
 import type { AppSession, Scene } from '../scene';
+import { pressButton, waitForText } from '../sceneSteps';
 
 const destination = 'Cais do Sodré';
 const places = {

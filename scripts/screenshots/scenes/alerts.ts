@@ -1,6 +1,7 @@
 import { HOUR_MS, leaveAlertSchema } from '@bora/core';
-import { buildAlert, pressButton, seedAlerts, waitForText } from '../alertSteps';
+import { buildAlert, seedAlerts } from '../alertSteps';
 import type { AppSession, Scene } from '../scene';
+import { pressButton, waitForText } from '../sceneSteps';
 
 function formatOffsetTime(app: AppSession, offsetMs: number): string {
   return new Date(app.getNowMs() + offsetMs).toISOString();

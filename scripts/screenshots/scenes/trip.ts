@@ -1,4 +1,5 @@
 import type { AppSession, Scene } from '../scene';
+import { waitForText } from '../sceneSteps';
 
 const places = {
   home: { label: 'Rua Morais Soares 120', neighbourhood: 'Arroios', lat: 38.7329, lon: -9.1316 },
@@ -11,10 +12,6 @@ const places = {
 
 async function pressButton(app: AppSession, name: string) {
   await app.page.getByRole('button', { name }).first().click();
-}
-
-async function waitForText(app: AppSession, text: string | RegExp) {
-  await app.page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
 async function planTripTo(app: AppSession, placeLabel = places.work.label) {

@@ -28,6 +28,6 @@ export function formatAdvice(t: TFunction, advice: LeaveAdvice): AdviceLabel {
 
 export function formatNoTrainsReason(t: TFunction, reason: NoTrainsReason): string {
   return reason.kind === 'beforeFirstTrain'
-    ? t('stations.firstTrain', { time: formatClockTime(reason.firstTrainMs) })
+    ? t('stations.noTrains.beforeFirstTrain', { time: formatClockTime(reason.firstTrainMs) })
     : t(`stations.noTrains.${reason.kind}`);
 }
