@@ -2,10 +2,13 @@ import type { ProjectedArrival } from '../arrivals';
 import type { PushKind, PushPayload } from '../models';
 import { calculateTrainArrivalTime } from './leaveTime';
 import type { PlatformConditions } from './platformConditions';
-import { calculateShiftMs, selectTrain, SHIFT_THRESHOLD_MS, type AlertTiming } from './selectTrain';
-
-/** Gives an alert with no buffer the time to be delivered. */
-const MIN_DELIVERY_WINDOW_SECONDS = 15;
+import {
+  calculateExpiryMs,
+  calculateShiftMs,
+  selectTrain,
+  SHIFT_THRESHOLD_MS,
+  type AlertTiming,
+} from './selectTrain';
 
 export interface ActiveAlert extends AlertTiming {
   id: string;
@@ -32,8 +35,7 @@ function followTrain(alert: ActiveAlert, train: ProjectedArrival): ActiveAlert {
 function decideByTime(alert: ActiveAlert, kind: PushKind, nowMs: number): AlertDecision {
   if (nowMs < alert.leaveAtMs) return { action: 'wait', alert };
 
-  const expiresAtMs =
-    alert.leaveAtMs + Math.max(alert.bufferSeconds, MIN_DELIVERY_WINDOW_SECONDS) * 1000;
+  const expiresAtMs = calculateExpiryMs(alert);
   if (nowMs > expiresAtMs) return { action: 'miss', alert };
 
   const payload = {
@@ -59,14 +61,13 @@ export function evaluateAlert(
 
   const isDisrupted = conditions.lineState === 'disrupted';
   const selection = selectTrain(alert, conditions, nowMs);
-  switch (selection.kind) {
-    case 'passed':
-      return { action: 'miss', alert };
-    case 'unconfirmed':
-      return decideByTime(alert, isDisrupted ? 'leave_disrupted' : 'leave_unconfirmed', nowMs);
-    case 'confirmed': {
-      const movedAlert = followTrain(alert, selection.train);
-      return decideByTime(movedAlert, isDisrupted ? 'leave_disrupted' : 'leave_now', nowMs);
+  if (selection.kind === 'passed') return { action: 'miss', alert };
+  if (selection.kind === 'confirmed') {
+    const followedAlert = followTrain(alert, selection.train);
+    // An older snapshot may predate the poll from which another replica postponed this alert.
+    if (followedAlert === alert || conditions.snapshotAgeMs < SHIFT_THRESHOLD_MS) {
+      return decideByTime(followedAlert, isDisrupted ? 'leave_disrupted' : 'leave_now', nowMs);
     }
   }
+  return decideByTime(alert, isDisrupted ? 'leave_disrupted' : 'leave_unconfirmed', nowMs);
 }

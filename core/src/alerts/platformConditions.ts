@@ -38,6 +38,8 @@ export interface PlatformConditions {
   lineState: LineState;
   /** Listed and projected trains, soonest first. */
   trains: ProjectedArrival[];
+  /** Time since the poll that listed `trains`. */
+  snapshotAgeMs: number;
   terminusStationId: string;
   /** 0 outside service hours. */
   headwayMs: number;
@@ -69,6 +71,8 @@ export function createConditionsLookup(network: Network, feed: AlertFeed, nowMs:
   const conditionsByPlatform = new Map<string, PlatformConditions | null>();
   const rideTimes = feed.rideTimes?.rideTimes;
   const arrivals = getFreshArrivals(feed.arrivals, nowMs);
+  const { updatedAt } = feed.arrivals;
+  const snapshotAgeMs = updatedAt === null ? Infinity : nowMs - Date.parse(updatedAt);
 
   function computeConditions({ stationId, directionId }: PlatformIds): PlatformConditions | null {
     const direction = getBoardableDirections(network, stationId).find(
@@ -78,6 +82,7 @@ export function createConditionsLookup(network: Network, feed: AlertFeed, nowMs:
     return {
       lineState: getLineState(network, feed.status, direction.lineId, nowMs),
       trains: projectArrivals({ network, arrivals, stationId, directionId, rideTimes }),
+      snapshotAgeMs,
       terminusStationId: direction.terminusStationId,
       headwayMs: (getHeadwaySeconds(network, stationId, directionId, nowMs) ?? 0) * 1000,
     };

@@ -84,9 +84,31 @@ describe('the 30 s rule', () => {
     expect(evaluateAt(420, listTrains({ '21C': 960 })).action).toBe('wait');
   });
 
+  it("does not undo another replica's delay from a snapshot 35 s old", () => {
+    const delayedAlert = buildActiveAlert({ state: 'updated', leaveAtMs: toMs(450) });
+    expect(evaluateAt(450, { pollSeconds: 415 }, delayedAlert).alert).toBe(delayedAlert);
+  });
+
   it('follows a short-turn train that the rider chose', () => {
     const { alert } = evaluateAt(10, { trains: [{ arrivalSeconds: 960, destinationId: 'MM' }] });
     expect(alert).toMatchObject({ trainId: '21C', leaveAtMs: toMs(480) });
+  });
+});
+
+describe('a train that moves earlier until it is unreachable', () => {
+  it('is replaced by the next reachable train', () => {
+    expect(evaluateAt(400, listTrains({ '21C': 700, '22C': 850, '23C': 1200 }))).toMatchObject({
+      action: 'wait',
+      alert: { trainId: '23C', leaveAtMs: toMs(720), state: 'updated' },
+    });
+  });
+
+  it.each([
+    ['no other train is reachable', 400, { '21C': 700 }],
+    ['it is already arriving', 400, { '21C': 420, '22C': 1200 }],
+    ['the alert had already expired', 481, { '21C': 700, '22C': 1200 }],
+  ])('is missed when %s', (_label, nowSeconds, trains) => {
+    expect(evaluateAt(nowSeconds, listTrains(trains)).action).toBe('miss');
   });
 });
 
@@ -153,6 +175,10 @@ describe('an estimate from headways', () => {
 
   it('stays unbound while a train not yet seen may be nearer', () => {
     expect(evaluateAt(10, listTrains({ '20C': 550 }), estimate).alert.trainId).toBeNull();
+  });
+
+  it('is missed, and not moved to a train hours later, after a relay outage', () => {
+    expect(evaluateAt(7200, listTrains({ '22C': 8000 }), estimate).action).toBe('miss');
   });
 
   it('fires as unconfirmed when it never binds', () => {
