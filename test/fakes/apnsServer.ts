@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { generateKeyPairSync, type KeyObject } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import {
   constants,
@@ -8,10 +7,10 @@ import {
   type Http2Session,
   type IncomingHttpHeaders,
 } from 'node:http2';
-import type { AddressInfo } from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+import { listenOnLoopback } from '../support/listenOnLoopback';
 import { verifyJwt } from './verifyJwt';
 
 const CREDENTIALS = { keyId: 'TESTKEY123', teamId: 'TESTTEAM12', topic: 'test.bora.app' };
@@ -20,7 +19,7 @@ const MAX_PAYLOAD_BYTES = 4096;
 const MAX_COLLAPSE_ID_BYTES = 64;
 
 type ApnsError = [status: number, reason: string];
-type ScriptedReply = ApnsError | 'goaway' | 'hang';
+type ScriptedReply = ApnsError | 'goaway' | 'hang' | 'reset';
 
 function findAuthError(headers: IncomingHttpHeaders, publicKey: KeyObject): ApnsError | undefined {
   const jwt = headers.authorization?.match(/^bearer (.+)$/)?.[1];
@@ -88,12 +87,12 @@ export async function startApnsServer() {
     await hooks.beforeReply?.(String(headers['apns-collapse-id']));
     if (reply === undefined) response.writeHead(200).end();
     else if (reply === 'goaway') request.stream.session?.goaway(constants.NGHTTP2_INTERNAL_ERROR);
+    else if (reply === 'reset') request.stream.close(constants.NGHTTP2_CANCEL);
     else if (reply !== 'hang')
       response.writeHead(reply[0]).end(JSON.stringify({ reason: reply[1] }));
   });
   server.on('session', (session) => sessions.push(session));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const url = `https://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const url = `https://${await listenOnLoopback(server)}`;
 
   return {
     config: { ...CREDENTIALS, url, keyPath, trustedCertificates: [certificate.cert] },

@@ -85,7 +85,8 @@ export function createApnsGateway(config: ApnsConfig): Required<PushSender> {
       // node-apn keeps using a connection that has stopped answering.
       if (failure.status === undefined && provider === currentProvider) {
         currentProvider = createProvider(config, key);
-        void provider.shutdown();
+        // Shutting down aborts the other pushes in flight, which would then be sent twice.
+        setTimeout(() => void provider.shutdown(), PUSH_TIMEOUT_MS).unref();
       }
       return classifyFailure(failure);
     },

@@ -7,6 +7,7 @@ import {
   type PushPayload,
 } from '@bora/core';
 import { z } from 'zod';
+import { parseRetryAfterMs } from '../parseRetryAfter';
 import { postJson, type JsonReply } from './postJson';
 import { isRetryableStatus, parsePushToken, type PushSender } from './pushGateways';
 import { createAuthClient, readServiceAccount } from './serviceAccount';
@@ -45,13 +46,6 @@ function buildMessage(network: Network, pushToken: string, payload: PushPayload)
       },
     },
   };
-}
-
-/** `Retry-After` is either a number of seconds or an HTTP date. */
-function parseRetryAfterMs(header: string | undefined): number | undefined {
-  if (header === undefined) return undefined;
-  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
-  return delayMs > 0 ? delayMs : undefined;
 }
 
 function findErrorCode(body: unknown): string | undefined {

@@ -2,6 +2,7 @@ import { loadNetwork } from '@bora/core';
 import { createApnsGateway, type ApnsConfig } from '../../../relay/src/push';
 import { startApnsServer } from '../../fakes/apnsServer';
 import { buildPushPayload } from '../../support/alertBuilders';
+import { waitUntil } from '../../support/waitUntil';
 
 const DEVICE_TOKEN = 'a1'.repeat(32);
 const payload = buildPushPayload();
@@ -102,6 +103,21 @@ describe('the APNs gateway', () => {
     const statuses = [(await deliverPush()).status, (await deliverPush()).status];
     expect(statuses).toEqual(['retryable', 'delivered']);
     expect(server.sessions).toHaveLength(2);
+  });
+
+  it('completes a push in flight when another one makes it reconnect', async () => {
+    let sendReply: (() => void) | undefined;
+    server.hooks.beforeReply = () => new Promise<void>((resolve) => (sendReply = resolve));
+    const pendingResult = deliverPush();
+    const sendPendingReply = await waitUntil(() => sendReply);
+    server.hooks.beforeReply = undefined;
+
+    server.scriptedReplies.push('reset');
+    await deliverPush();
+    await deliverPush();
+    sendPendingReply();
+
+    expect(await pendingResult).toEqual({ status: 'delivered' });
   });
 
   it('treats a server that is down as retryable', async () => {
