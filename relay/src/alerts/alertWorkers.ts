@@ -55,13 +55,19 @@ function createCleanupWorker({ pool, getNowMs }: AlertsContext): Worker {
   };
 }
 
+/** A failure is logged only when it differs from the previous run's: outages can last hours. */
 async function runWorker(worker: Worker, { logger }: AlertsContext, signal: AbortSignal) {
+  let previousFailure = '';
   while (!signal.aborted) {
     let delayMs = ERROR_DELAY_MS;
     try {
       delayMs = (await worker.runOnce()) ? 0 : worker.intervalMs;
+      previousFailure = '';
     } catch (error) {
-      logger.warn({ worker: worker.name, ...summarizeError(error) }, 'Alert worker failed');
+      if (String(error) !== previousFailure) {
+        logger.warn({ worker: worker.name, ...summarizeError(error) }, 'Alert worker failed');
+      }
+      previousFailure = String(error);
     }
     // `sleep` rejects only when `signal` aborts.
     await sleep(delayMs, undefined, { signal }).catch(() => undefined);

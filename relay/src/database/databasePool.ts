@@ -37,10 +37,10 @@ export function createDatabasePool(
   return pool;
 }
 
-/** Resolves to whether the database answers a query. Never rejects. */
+/** Resolves to whether the database answers and has been migrated. Never rejects. */
 export async function checkDatabase(pool: Pool): Promise<boolean> {
   try {
-    await pool.query('SELECT 1');
+    await pool.query('SELECT FROM alerts LIMIT 0');
     return true;
   } catch {
     return false;

@@ -60,6 +60,15 @@ describe('migrateDatabase', () => {
   });
 });
 
+describe('checkDatabase', () => {
+  it('is false while the alerts table is missing', async () => {
+    await pool.query('ALTER TABLE alerts RENAME TO renamed_alerts');
+    const isUp = await checkDatabase(pool);
+    await pool.query('ALTER TABLE renamed_alerts RENAME TO alerts');
+    expect(isUp).toBe(false);
+  });
+});
+
 describe('runTransaction', () => {
   it('rolls back when the operation throws', async () => {
     const transaction = runTransaction(pool, async (client) => {
