@@ -50,7 +50,11 @@ export function setUpAlertCluster() {
   const replicas: Replica[] = [];
   let database: TestDatabase;
   let pool: Pool;
-  let nowMs: number;
+  let nowMs = NOW_MS;
+  let sharedReplicaCount = 0;
+
+  const closeReplicas = (startIndex: number) =>
+    Promise.all(replicas.splice(startIndex).map((replica) => replica.close()));
 
   beforeAll(async () => {
     database = await createTestDatabase();
@@ -58,13 +62,15 @@ export function setUpAlertCluster() {
   });
   beforeEach(() => {
     nowMs = NOW_MS;
+    sharedReplicaCount = replicas.length;
     deliver.mockReset().mockResolvedValue({ status: 'delivered' });
   });
   afterEach(async () => {
-    await Promise.all(replicas.splice(0).map((replica) => replica.close()));
+    await closeReplicas(sharedReplicaCount);
     await pool.query('DELETE FROM alerts');
   });
   afterAll(async () => {
+    await closeReplicas(0);
     await pool.end();
     await database.drop();
   });
@@ -89,6 +95,7 @@ export function setUpAlertCluster() {
 
     waitForDeliveries: (count: number) => waitUntil(() => deliver.mock.calls.length >= count),
 
+    /** The replica runs until the test ends or, when started in `beforeAll`, the file. */
     async startReplica(options: Partial<RelayOptions> = {}): Promise<Replica> {
       const replica = await startAlertReplica({
         databaseUrl: database.url,

@@ -3,6 +3,7 @@ import {
   getArrivalTimeMs,
   getBoardableDirections,
   getDirection,
+  groupBy,
   isArrivalFresh,
   loadNetwork,
   positionsSnapshotSchema,
@@ -13,19 +14,17 @@ import type { FeedSnapshot } from '../../relay/src/feed/feedSnapshot';
 export type TrafficSnapshot = Pick<FeedSnapshot, 'arrivals' | 'positions'>;
 
 const network = loadNetwork();
+const platformKeys = network.stations.flatMap(({ id }) =>
+  getBoardableDirections(network, id).map((direction) => `${id}/${direction.id}`),
+);
 
 function getStationIndex(directionId: string, stationId: string): number {
   return getDirection(network, directionId).stationIds.indexOf(stationId);
 }
 
-export function groupArrivalsByPlatform({ arrivals }: TrafficSnapshot): Arrival[][] {
-  return network.stations.flatMap((station) =>
-    getBoardableDirections(network, station.id).map((direction) =>
-      arrivals.arrivals.filter(
-        ({ stationId, directionId }) => stationId === station.id && directionId === direction.id,
-      ),
-    ),
-  );
+function groupArrivalsByPlatform({ arrivals: { arrivals } }: TrafficSnapshot): Arrival[][] {
+  const groups = groupBy(arrivals, ({ stationId, directionId }) => `${stationId}/${directionId}`);
+  return platformKeys.map((key) => groups.get(key) ?? []);
 }
 
 /** What holds for every snapshot, whatever the operator sent. */

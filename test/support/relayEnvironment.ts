@@ -11,7 +11,7 @@ export type RelayEnvironment = Awaited<ReturnType<typeof startRelayEnvironment>>
 
 /** All that the production relay needs, on loopback: a database, an operator and FCM. */
 export async function startRelayEnvironment() {
-  const database = await createTestDatabase({ isMigrated: false });
+  const database = await createTestDatabase();
   const operator = await startOperatorServer();
   const fcm = await startFcmServer();
   const directory = mkdtempSync(path.join(os.tmpdir(), 'bora-relay-'));

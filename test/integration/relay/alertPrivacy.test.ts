@@ -6,7 +6,7 @@ const DAY_SECONDS = 24 * 3600;
 const cluster = setUpAlertCluster();
 let relay: Replica;
 
-beforeEach(async () => {
+beforeAll(async () => {
   relay = await cluster.startReplica();
 });
 

@@ -1,7 +1,10 @@
 import axios from 'axios';
+import { parseConfig } from '../../../relay/src/config';
+import { createProductionOptions } from '../../../relay/src/productionOptions';
 import { startApnsServer } from '../../fakes/apnsServer';
 import { buildAlertRequest } from '../../support/alertBuilders';
 import { startRelayEnvironment, type RelayEnvironment } from '../../support/relayEnvironment';
+import { startTestRelay } from '../../support/testRelay';
 import { waitUntil } from '../../support/waitUntil';
 
 let environment: RelayEnvironment;
@@ -34,9 +37,11 @@ async function startRelayWithPushInFlight() {
   return { relayProcess, alertId, answerPush };
 }
 
-/** Starts another process, waits until the alert has fired, and lists the tag of every push. */
+/** Starts another relay, waits until the alert has fired, and lists the tag of every push. */
 async function listTagsAfterRestart(alertId: string): Promise<string[]> {
-  await waitUntilFired(await environment.spawnRelay().waitForUrl(), alertId);
+  const options = createProductionOptions(parseConfig(environment.variables));
+  const relay = await startTestRelay({ ...options, getNowMs: Date.now });
+  await waitUntilFired(relay.url, alertId).finally(relay.close);
   return environment.fcm.messages.map(({ android }) => android.notification.tag);
 }
 

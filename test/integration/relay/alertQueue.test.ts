@@ -52,7 +52,13 @@ describe('saveAlertChanges', () => {
 
 describe('readActiveAlertPages', () => {
   it('pages through alerts that share one leaveAt', async () => {
-    await Promise.all(Array.from({ length: 510 }, storeAlert));
+    await storeAlert();
+    await getPool().query(
+      `INSERT INTO alerts
+       SELECT id || copy_index, install_id, station_id, direction_id, train_id, leave_at,
+              walk_seconds, buffer_seconds, state, push_token
+       FROM alerts, generate_series(1, 509) AS copy_index`,
+    );
     const pageLengths = [];
     for await (const page of readActiveAlertPages(getPool(), NOW_MS, Infinity)) {
       pageLengths.push(page.length);

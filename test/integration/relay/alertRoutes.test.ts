@@ -7,7 +7,7 @@ const UNKNOWN_ID = 'x'.repeat(21);
 const cluster = setUpAlertCluster();
 let relay: Replica;
 
-beforeEach(async () => {
+beforeAll(async () => {
   relay = await cluster.startReplica();
 });
 

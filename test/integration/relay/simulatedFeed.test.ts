@@ -1,4 +1,4 @@
-import { calculateRideSeconds, getDirection, loadNetwork } from '@bora/core';
+import { calculateRideSeconds, getDirection, groupBy, loadNetwork } from '@bora/core';
 import { NO_VARIABILITY } from '../../../dev/simulator';
 import { defineFeedContract } from '../../support/feedContract';
 import { createSimulatedFeed, type SimulatedPoll } from '../../support/simulatedFeed';
@@ -33,14 +33,15 @@ describe('the feed pipeline on the simulator', () => {
 
   it('positions each train at or just after the station where it really stopped last', () => {
     const stops = polls.flatMap((poll) => poll.stops);
+    const stopsByTrainId = groupBy(stops, ({ trainId }) => trainId);
 
     const wrongPositions = polls
       .flatMap(({ snapshot }) => snapshot.positions.positions)
       .filter(({ trainId, observedAt, progress, fromStationId, toStationId }) => {
         const observedMs = Date.parse(observedAt);
-        const lastStop = stops.findLast(
-          (stop) => stop.trainId === trainId && stop.arrivalMs <= observedMs,
-        );
+        const lastStop = stopsByTrainId
+          .get(trainId)
+          ?.findLast((stop) => stop.arrivalMs <= observedMs);
         return lastStop && lastStop.stationId !== (progress === 1 ? toStationId : fromStationId);
       });
 

@@ -71,12 +71,11 @@ describe('the operator adapter on generated replies', () => {
       const tracker = createFeedTracker(network);
       bodies.forEach((body, pollIndex) => {
         const nowMs = NOW_MS + pollIndex * 5000;
-        if (
-          !tryPoll(tracker, () => tracker.applyWaitingTimes({ body, operatorTimeMs: null }, nowMs))
-        )
-          return;
-        for (const checkInvariant of Object.values(SNAPSHOT_INVARIANTS))
+        const applyReply = () => tracker.applyWaitingTimes({ body, operatorTimeMs: null }, nowMs);
+        if (!tryPoll(tracker, applyReply)) return;
+        for (const checkInvariant of Object.values(SNAPSHOT_INVARIANTS)) {
           checkInvariant(tracker.getSnapshot());
+        }
       });
     });
 
