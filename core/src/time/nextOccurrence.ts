@@ -13,7 +13,3 @@ export function getNextOccurrenceMs(timeOfDayMs: number, nowMs: number): number 
   if (sameDayTime >= currentMinute) return sameDayTime.toMillis();
   return currentMinute.plus({ days: 1 }).set({ hour, minute }).toMillis();
 }
-
-export function isSameLocalDay(leftMs: number, rightMs: number): boolean {
-  return getLocalTime(leftMs).hasSame(getLocalTime(rightMs), 'day');
-}
