@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { themes } from '@/constants/theme';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { TEST_ADDRESS } from '../fakes/fakeStreets';
+import { calculateOpacity, layOutSheet } from '../support/app/sheet';
 import { getStoredAlerts } from '../support/app/storedAlerts';
 import { pressControl, typeText } from '../support/app/testApp';
 import { buildArrival, formatTestTime, NOW_MS } from '../support/builders';
@@ -91,9 +92,10 @@ describe('acceptance check', () => {
     await openAlamedaWithTrain(300);
 
     await pressControl(/^Leave-now alert/);
+    await layOutSheet();
 
-    // Not `toBeVisible`: it reads a sheet's initial opacity, 0 on Android, and not the animated one.
-    expect(screen.getByText("This train can't be reached — pick a later one")).toBeOnTheScreen();
+    const refusal = screen.getByText("This train can't be reached — pick a later one");
+    expect(calculateOpacity(refusal)).toBe(1);
     expect(screen.queryByRole('button', { name: 'Set alert' })).toBeNull();
     expect(stack.app.relay.countRequests('/alerts')).toBe(0);
   });
@@ -118,13 +120,14 @@ describe('acceptance check', () => {
   it('8. Alert update', async () => {
     await openAlamedaWithTrain(900);
     const { id, trainId } = await setAlert();
+    await layOutSheet();
 
     await stack.sendCommand('changeOperator', 'delayTrain', trainId, 60);
     await stack.sendCommand('waitForAlertState', id, 'updated');
     await stack.advanceSeconds(15);
 
     expect(getStoredAlerts()).toMatchObject([{ leaveAt: formatTestTime(480), state: 'updated' }]);
-    expect(screen.getByText('08:10')).toBeOnTheScreen();
+    expect(calculateOpacity(screen.getByText('08:10'))).toBe(1);
   });
 
   it('9. Offline', async () => {
