@@ -8,9 +8,15 @@ import {
 } from './alertQueue';
 import type { AlertsContext } from './alertsContext';
 import { deliverPush } from './deliverPush';
-import { createRetrySchedule } from './retrySchedule';
+import { publishRetries } from './retryChannel';
+import type { PushFailure, RetrySchedule } from './retrySchedule';
 
 const BATCH_ROW_COUNT = 100;
+
+interface DispatchResult extends AlertChange {
+  /** Present when the push is to be retried. */
+  failure?: PushFailure;
+}
 
 /**
  * Returns a function that claims one batch of `platform`'s due alerts, sends it concurrently and
@@ -20,28 +26,23 @@ export function createAlertDispatcher(
   { pool, evaluateNow, getNowMs, logger }: AlertsContext,
   platform: PushPlatform,
   gateway: PushSender,
+  retrySchedule: RetrySchedule,
 ): () => Promise<boolean> {
-  const retrySchedule = createRetrySchedule();
-
-  async function dispatchAlert(claimedAlert: ClaimedAlert): Promise<AlertChange['next']> {
-    const decision = evaluateNow(claimedAlert);
+  async function dispatchAlert(previous: ClaimedAlert): Promise<DispatchResult> {
+    const decision = evaluateNow(previous);
     const { alert } = decision;
-    if (decision.action === 'wait') return alert;
-    if (decision.action === 'miss') return { ...alert, state: 'missed' };
+    if (decision.action === 'wait') return { previous, next: alert };
+    if (decision.action === 'miss') return { previous, next: { ...alert, state: 'missed' } };
 
-    const result = await deliverPush(gateway, claimedAlert.pushToken, decision.payload);
-    if (result.status === 'delivered') return { ...alert, state: 'fired' };
+    const result = await deliverPush(gateway, previous.pushToken, decision.payload);
+    if (result.status === 'delivered') return { previous, next: { ...alert, state: 'fired' } };
 
     logger.warn({ platform, ...result }, 'Push was not delivered');
-    if (result.status === 'rejected') return { ...alert, state: 'failed' };
+    if (result.status === 'rejected') return { previous, next: { ...alert, state: 'failed' } };
 
-    retrySchedule.recordFailure({
-      alertId: alert.id,
-      nowMs: getNowMs(),
-      expiresAtMs: Date.parse(decision.payload.expiresAt),
-      retryAfterMs: result.retryAfterMs,
-    });
-    return alert;
+    const expiresAtMs = Date.parse(decision.payload.expiresAt);
+    const failure = { alertId: alert.id, expiresAtMs, retryAfterMs: result.retryAfterMs };
+    return { previous, next: alert, failure };
   }
 
   return () =>
@@ -52,10 +53,13 @@ export function createAlertDispatcher(
         excludedIds: retrySchedule.listDeferredIds(getNowMs()),
         maxRowCount: BATCH_ROW_COUNT,
       });
-      const changes = await Promise.all(
-        claimedAlerts.map(async (alert) => ({ previous: alert, next: await dispatchAlert(alert) })),
+      const results = await Promise.all(claimedAlerts.map(dispatchAlert));
+      // Backoff starts when the batch ends, so that each row is unlocked for all of it.
+      const retries = results.flatMap(({ failure }) =>
+        failure ? retrySchedule.recordFailure(failure, getNowMs()) : [],
       );
-      await saveAlertChanges(transaction, changes);
+      await saveAlertChanges(transaction, results);
+      await publishRetries(transaction, platform, retries);
       return claimedAlerts.length === BATCH_ROW_COUNT;
     });
 }

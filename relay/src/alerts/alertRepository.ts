@@ -1,9 +1,20 @@
-import { MAX_ACTIVE_ALERT_COUNT, type AlertRequest, type LeaveAlert } from '@bora/core';
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  isAlertActive,
+  MAX_ACTIVE_ALERT_COUNT,
+  type AlertRequest,
+  type LeaveAlert,
+} from '@bora/core';
 import type { Pool } from 'pg';
 import { runTransaction, type Queryable } from '../database';
 
 /** Matches the predicate of `alerts_active_leave_at_index`. */
 export const IS_ACTIVE = `state IN ('scheduled', 'updated')`;
+
+/** Shorter than the first push backoff, during which a row is unlocked. */
+const LOCK_RETRY_INTERVAL_MS = 250;
+/** Above the push timeout, and below the app's 8 s timeout. */
+const LOCK_TIMEOUT_MS = 7000;
 
 const PUBLIC_COLUMNS = `
   id, station_id AS "stationId", direction_id AS "directionId", train_id AS "trainId",
@@ -72,21 +83,43 @@ export function insertAlert(pool: Pool, request: AlertRequest): Promise<InsertRe
   });
 }
 
+/** Waiting in PostgreSQL would hold a connection, so a hung gateway could exhaust the pool. */
+async function waitForLockRetry(startMs: number): Promise<void> {
+  if (performance.now() - startMs > LOCK_TIMEOUT_MS) {
+    throw new Error(`An alert stayed locked for ${LOCK_TIMEOUT_MS} ms`);
+  }
+  await sleep(LOCK_RETRY_INTERVAL_MS);
+}
+
 /**
  * Waits for a delivery in progress, which holds the row lock, so the two have one outcome.
  * An alert that has already ended is returned unchanged.
  */
 export async function cancelAlert(database: Queryable, id: string) {
-  const cancelledAlert = await queryAlert(
-    database,
-    `UPDATE alerts SET state = 'cancelled', walk_seconds = NULL, push_token = NULL
-     WHERE id = $1 AND ${IS_ACTIVE}
-     RETURNING ${PUBLIC_COLUMNS}`,
-    [id],
-  );
-  return cancelledAlert ?? findAlert(database, id);
+  const sql = `
+    UPDATE alerts SET state = 'cancelled', walk_seconds = NULL, push_token = NULL
+    WHERE id IN (SELECT id FROM alerts WHERE id = $1 AND ${IS_ACTIVE} FOR UPDATE SKIP LOCKED)`;
+  const startMs = performance.now();
+  while (true) {
+    await database.query(sql, [id]);
+    const alert = await findAlert(database, id);
+    if (!alert || !isAlertActive(alert)) return alert;
+    await waitForLockRetry(startMs);
+  }
 }
 
+/** Waits for deliveries in progress, like `cancelAlert`. */
 export async function deleteInstallAlerts(database: Queryable, installId: string): Promise<void> {
-  await database.query('DELETE FROM alerts WHERE install_id = $1', [installId]);
+  const sql = `
+    DELETE FROM alerts
+    WHERE id IN (SELECT id FROM alerts WHERE install_id = $1 FOR UPDATE SKIP LOCKED)`;
+  const startMs = performance.now();
+  while (true) {
+    await database.query(sql, [installId]);
+    const { rowCount } = await database.query('SELECT FROM alerts WHERE install_id = $1', [
+      installId,
+    ]);
+    if (rowCount === 0) return;
+    await waitForLockRetry(startMs);
+  }
 }

@@ -6,6 +6,8 @@ import { createAlertDispatcher } from './alertDispatcher';
 import { deleteAlertsBefore } from './alertQueue';
 import type { AlertsContext } from './alertsContext';
 import { rescheduleAlerts } from './rescheduleAlerts';
+import { listenForRetries } from './retryChannel';
+import { createRetrySchedule } from './retrySchedule';
 
 const DISPATCH_WORKERS_PER_PLATFORM = 3;
 const DISPATCH_INTERVAL_MS = 200;
@@ -18,7 +20,7 @@ interface Worker {
   name: string;
   intervalMs: number;
   /** Resolves to true when more work is waiting, which skips the interval. */
-  runOnce: () => Promise<boolean>;
+  runOnce: (signal: AbortSignal) => Promise<boolean>;
 }
 
 /** Each platform has its own workers, so a hung APNs delays no Android rider. */
@@ -26,9 +28,19 @@ function createDispatchWorkers(context: AlertsContext): Worker[] {
   return PUSH_PLATFORMS.flatMap((platform) => {
     const gateway = context.pushGateways[platform];
     if (!gateway) return [];
-    const runOnce = createAlertDispatcher(context, platform, gateway);
-    const worker = { name: `dispatch-${platform}`, intervalMs: DISPATCH_INTERVAL_MS, runOnce };
-    return Array.from({ length: DISPATCH_WORKERS_PER_PLATFORM }, () => worker);
+
+    const retrySchedule = createRetrySchedule();
+    const listener: Worker = {
+      name: `listen-${platform}`,
+      intervalMs: ERROR_DELAY_MS,
+      runOnce: (signal) => listenForRetries(context.pool, platform, retrySchedule.setRetry, signal),
+    };
+    const dispatcher: Worker = {
+      name: `dispatch-${platform}`,
+      intervalMs: DISPATCH_INTERVAL_MS,
+      runOnce: createAlertDispatcher(context, platform, gateway, retrySchedule),
+    };
+    return [listener, ...Array.from({ length: DISPATCH_WORKERS_PER_PLATFORM }, () => dispatcher)];
   });
 }
 
@@ -61,10 +73,10 @@ async function runWorker(worker: Worker, { logger }: AlertsContext, signal: Abor
   while (!signal.aborted) {
     let delayMs = ERROR_DELAY_MS;
     try {
-      delayMs = (await worker.runOnce()) ? 0 : worker.intervalMs;
+      delayMs = (await worker.runOnce(signal)) ? 0 : worker.intervalMs;
       previousFailure = '';
     } catch (error) {
-      if (String(error) !== previousFailure) {
+      if (!signal.aborted && String(error) !== previousFailure) {
         logger.warn({ worker: worker.name, ...summarizeError(error) }, 'Alert worker failed');
       }
       previousFailure = String(error);

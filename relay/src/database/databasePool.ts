@@ -1,9 +1,9 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Pool, type PoolClient } from 'pg';
 
-/** The alert workers hold at most 8 connections, which leaves the rest to the API. */
+/** The alert workers hold at most 10 connections, which leaves the rest to the API. */
 const MAX_CONNECTION_COUNT = 20;
-/** Above the push timeout, for which a cancel may wait, and below the app's 8 s timeout. */
+/** Below the app's 8 s timeout. */
 const DATABASE_TIMEOUT_MS = 7000;
 /** PostgreSQL releases the row locks of a frozen or unreachable replica after this time. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;

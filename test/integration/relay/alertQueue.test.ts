@@ -4,7 +4,12 @@ import {
   readActiveAlertPages,
   saveAlertChanges,
 } from '../../../relay/src/alerts/alertQueue';
-import { cancelAlert, findAlert, insertAlert } from '../../../relay/src/alerts/alertRepository';
+import {
+  cancelAlert,
+  deleteInstallAlerts,
+  findAlert,
+  insertAlert,
+} from '../../../relay/src/alerts/alertRepository';
 import { runTransaction } from '../../../relay/src/database';
 import { buildActiveAlert, buildAlertRequest } from '../../support/alertBuilders';
 import { setUpAlertCluster } from '../../support/alertCluster';
@@ -48,6 +53,28 @@ describe('saveAlertChanges', () => {
     });
     expect(await findAlert(getPool(), alert.id)).toMatchObject({ state: 'scheduled' });
   });
+});
+
+describe('more waiting calls than the pool has connections', () => {
+  const request = buildAlertRequest();
+
+  it.each<[string, () => Promise<unknown>, string | undefined]>([
+    ['cancelAlert', () => cancelAlert(getPool(), request.id), 'cancelled'],
+    ['deleteInstallAlerts', () => deleteInstallAlerts(getPool(), request.installId), undefined],
+  ])(
+    '%s leaves the pool usable until the delivery ends',
+    async (_name, endAlert, expectedState) => {
+      await insertAlert(getPool(), request);
+      const pendingCalls = await runTransaction(getPool(), async (transaction) => {
+        await transaction.query('SELECT FROM alerts FOR UPDATE');
+        const calls = Array.from({ length: 25 }, endAlert);
+        expect(await findAlert(getPool(), request.id)).toMatchObject({ state: 'scheduled' });
+        return calls;
+      });
+      await Promise.all(pendingCalls);
+      expect((await findAlert(getPool(), request.id))?.state).toBe(expectedState);
+    },
+  );
 });
 
 describe('readActiveAlertPages', () => {
