@@ -7,9 +7,14 @@ import { selectAddressOrigin } from '@/stores/originStore';
 import { updateSettings } from '@/stores/settingsStore';
 import { useTripStore } from '@/stores/tripStore';
 import { TEST_ADDRESS } from '../../fakes/fakeStreets';
-import { createAlertTestApp } from '../../support/alertTestApp';
-import { advanceTime, createTestApp, pressControl } from '../../support/testApp';
-import { createTripApp, getResultCards, TRIP_URL, waitForPoll } from '../../support/tripApp';
+import { createAlertTestApp } from '../../support/app/alertTestApp';
+import { advanceTime, createTestApp, pressControl } from '../../support/app/testApp';
+import {
+  createTripTestApp,
+  getResultCards,
+  TRIP_URL,
+  waitForPoll,
+} from '../../support/app/tripTestApp';
 
 describe('polling', () => {
   it('resumes after Android recreates its activity', async () => {
@@ -79,7 +84,7 @@ describe('the location fix', () => {
   });
 
   it('is read again when a route is replanned', async () => {
-    const app = createTripApp();
+    const app = createTripTestApp();
     await app.launch(TRIP_URL);
     fireEvent.press(getResultCards()[0]);
     app.relay.feed.lineStates.C = 'closed';
