@@ -87,10 +87,16 @@ describeReference('Lisbon streets', () => {
     ['Gulbenkian', 'Jardim Gulbenkian'],
     ['Fundação Gulbenkian, Av. de Berna 45A, 1067-001 Lisboa, Portugal', 'Avenida de Berna 45A'],
     ['Rua da Rosa 100, Bairro Alto, Lisboa', 'Rua da Rosa 100'],
+    ['Colombo', 'Centro Comercial Colombo'],
     ['Belem Tower', 'Torre de Belém'],
   ])('resolves "%s" to %s', async (query, expectedLabel) => {
     const [match] = await lisbon.geocoder.findAddresses(query);
     expect(match.label).toBe(expectedLabel);
+  });
+
+  it('suggests streets, not landmarks, for a street type alone', async () => {
+    const [match] = await lisbon.geocoder.findAddresses('rua');
+    expect(match.precision).toBe('street');
   });
 
   it('lists "Rua 1º de Maio" in several neighbourhoods', async () => {

@@ -192,6 +192,16 @@ describe('names', () => {
     });
   });
 
+  it('ranks a landmark above a shop with a shorter name', async () => {
+    const dataset = buildDataset(
+      buildWay('0,0 100,0'),
+      buildNode([0, 50], { amenity: 'pharmacy', name: 'Farmácia Colombo' }),
+      buildNode([0, 90], { shop: 'mall', name: 'Centro Comercial Colombo' }),
+    );
+    const [match] = await createStreetGeocoder(dataset).findAddresses('Colombo');
+    expect(match.label).toBe('Centro Comercial Colombo');
+  });
+
   it('suggests the street after every keystroke from the second', async () => {
     const address = 'Av. Almirante Reis, n.º 100, 2º Esq, 1150-022 Lisboa';
     for (let length = 2; length <= address.length; length++) {

@@ -31,6 +31,11 @@ export const PENALTY_BY_PRECISION: Record<AddressMatch['precision'], number> = {
   place: 20,
 };
 
+/** A place within this fraction of the features, by importance, is a landmark. */
+const LANDMARK_FRACTION = 0.1;
+/** Offsets `omittedKeyword`: a landmark is known by a part of its name, such as "Colombo". */
+const LANDMARK_KEYWORD_DISCOUNT = 5;
+
 /** A result this much worse than the best one is noise. */
 export const MAX_PENALTY_GAP = 22;
 
@@ -67,4 +72,14 @@ export function calculateNamePenalty(alignment: NameAlignment): number {
     (typoToken === null ? 0 : PENALTIES.typo) +
     (isReordered ? PENALTIES.reordered : 0)
   );
+}
+
+/** `relativeRank` runs from 0, the most important feature, to 1. */
+export function calculateImportancePenalty(
+  { omitted }: NameAlignment,
+  { relativeRank, isPlaceSearch }: { relativeRank: number; isPlaceSearch: boolean },
+): number {
+  const isLandmark = isPlaceSearch && relativeRank < LANDMARK_FRACTION;
+  const discount = isLandmark ? omitted.keyword * LANDMARK_KEYWORD_DISCOUNT : 0;
+  return relativeRank * PENALTIES.importance - discount;
 }

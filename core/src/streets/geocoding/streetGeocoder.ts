@@ -6,7 +6,13 @@ import { parseAddressQuery, type QueryInterpretation } from './addressQuery';
 import { locateFeature, type FeatureLocation } from './gazetteer';
 import { calculateRelativeDistance, createLocalityIndex } from './localityIndex';
 import { createNameSearch, type NameSearch } from './nameSearch';
-import { MAX_PENALTY_GAP, PENALTIES, PENALTY_BY_PRECISION } from './ranking';
+import {
+  calculateImportancePenalty,
+  MAX_PENALTY_GAP,
+  PENALTIES,
+  PENALTY_BY_PRECISION,
+} from './ranking';
+import { classifyWord } from './vocabulary';
 
 const MAX_RESULT_COUNT = 8;
 
@@ -26,15 +32,19 @@ export function createStreetGeocoder(dataset: StreetDataset): Geocoder {
     searchNames: NameSearch,
   ): Candidate[] {
     const { nameTokens, houseNumber, isUnfinished, localityTokens } = interpretation;
+    const hasStreetType = classifyWord(nameTokens[0]!, false) === 'streetType';
     const hasLocality = localityTokens.length > 0;
     const localities = hasLocality ? localityIndex.findLocalities(localityTokens) : [];
     if (hasLocality && localities.length === 0) return [];
 
     return searchNames(nameTokens, isUnfinished).flatMap((match) => {
       const { feature, alignment, penalty: namePenalty } = match;
+      const isStreet = gazetteer.streetFlags[feature] === 1;
+      const isPlaceSearch = !isStreet && !hasStreetType;
+      const relativeRank = feature / gazetteer.names.length;
       // "Metro Saldanha" is not the "Metro Hostel" in Saldanha.
       const isPartialName = hasLocality && nameTokens.length === 1 && alignment.omitted.keyword > 0;
-      if (!gazetteer.streetFlags[feature] && (houseNumber || isPartialName)) return [];
+      if (!isStreet && (houseNumber || isPartialName)) return [];
       const location = locateFeature(gazetteer, feature, houseNumber);
       const distance = hasLocality ? calculateRelativeDistance(localities, location.point) : 0;
       if (distance > 1) return [];
@@ -44,7 +54,7 @@ export function createStreetGeocoder(dataset: StreetDataset): Geocoder {
         (houseNumber ? PENALTY_BY_PRECISION[location.precision] : 0) +
         interpretation.suffixTokenCount * PENALTIES.suffixToken +
         (hasLocality ? PENALTIES.locality + distance * PENALTIES.localityDistance : 0) +
-        (feature / gazetteer.names.length) * PENALTIES.importance;
+        calculateImportancePenalty(alignment, { relativeRank, isPlaceSearch });
       return { feature, location, penalty };
     });
   }
