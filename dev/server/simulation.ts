@@ -1,3 +1,4 @@
+import { getNetworkServiceWindow, type Network } from '@bora/core';
 import {
   createSimulator,
   replayRecording,
@@ -8,6 +9,8 @@ import {
 import type { SimulatorCommand } from './commands';
 import { createFakePushGateway } from './fakePushGateway';
 
+const NIGHT_AFTER_LAST_TRAIN_MS = 60 * 60 * 1000;
+
 export interface SimulationOptions extends Omit<SimulatorOptions, 'startMs'> {
   getNowMs: () => number;
 }
@@ -15,17 +18,26 @@ export interface SimulationOptions extends Omit<SimulatorOptions, 'startMs'> {
 interface SimulationState {
   simulator: Simulator;
   replay: { recording: Recording; startMs: number } | null;
+  /** Added to the relay's and the operator's clock, which the app follows. */
+  clockOffsetMs: number;
   isFeedDown: boolean;
   isPushRejected: boolean;
 }
 
 export type Simulation = ReturnType<typeof createSimulation>;
 
+/** Closed lines during service hours are an interruption, so the night needs its own hour too. */
+function calculateNightOffsetMs(network: Network, nowMs: number): number {
+  const { firstTrainMs, lastTrainMs } = getNetworkServiceWindow(network, nowMs);
+  return nowMs < firstTrainMs ? 0 : lastTrainMs + NIGHT_AFTER_LAST_TRAIN_MS - nowMs;
+}
+
 /** Everything outside the relay, running on a clock: the operator and the push services. */
 export function createSimulation({ getNowMs, ...simulatorOptions }: SimulationOptions) {
   const createInitialState = (): SimulationState => ({
     simulator: createSimulator({ ...simulatorOptions, startMs: getNowMs() }),
     replay: null,
+    clockOffsetMs: 0,
     isFeedDown: false,
     isPushRejected: false,
   });
@@ -39,6 +51,12 @@ export function createSimulation({ getNowMs, ...simulatorOptions }: SimulationOp
 
   function updateState(changes: Partial<SimulationState>): void {
     state = { ...state, ...changes };
+  }
+
+  function setNight(isEnabled: boolean): void {
+    const offsetMs = calculateNightOffsetMs(simulatorOptions.network, getNowMs());
+    updateState({ clockOffsetMs: isEnabled ? offsetMs : 0 });
+    state.simulator.setNight(isEnabled);
   }
 
   /** Throws a RangeError when `command` names an unknown train, line or station. */
@@ -56,7 +74,7 @@ export function createSimulation({ getNowMs, ...simulatorOptions }: SimulationOp
       case 'setStationEmpty':
         return simulator.setStationEmpty(command.stationId, command.isEmpty);
       case 'setNight':
-        return simulator.setNight(command.isEnabled);
+        return setNight(command.isEnabled);
       case 'setFeedDown':
         return updateState({ isFeedDown: command.isEnabled });
       case 'setPushRejection':
@@ -73,7 +91,7 @@ export function createSimulation({ getNowMs, ...simulatorOptions }: SimulationOp
   return {
     pushGateway,
     applyCommand,
-    getNowMs,
+    getNowMs: () => getNowMs() + state.clockOffsetMs,
     isFeedDown: () => state.isFeedDown,
     getLineStatusReply: () => advanceSimulator().getLineStatusReply(),
     getWaitingTimesReply: () =>

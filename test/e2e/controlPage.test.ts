@@ -4,6 +4,7 @@ import type { Browser, Page } from 'playwright-core';
 import { createSimulatorServer } from '../../dev/server/createSimulatorServer';
 import { createSimulation } from '../../dev/server/simulation';
 import { NO_VARIABILITY } from '../../dev/simulator';
+import { buildPushPayload } from '../support/alertBuilders';
 import { NOW_MS } from '../support/builders';
 import { launchBrowser } from '../support/preview/browser';
 
@@ -87,6 +88,13 @@ describe('the control page', () => {
       stateKey,
       true,
     );
+  });
+
+  it('hides "None yet" once a push was delivered', async () => {
+    await simulation.pushGateway.deliver('apns:token', buildPushPayload());
+    await page.reload();
+    await page.getByText('trains running').waitFor();
+    expect(await page.getByText('None yet').isVisible()).toBe(false);
   });
 
   it('replays an uploaded recording', async () => {

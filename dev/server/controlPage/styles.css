@@ -126,3 +126,7 @@ h3 {
   color: #ffffff;
   white-space: pre-line;
 }
+
+[hidden] {
+  display: none;
+}

@@ -4,17 +4,11 @@ import { createSimulatorServer } from '../../../dev/server/createSimulatorServer
 import { buildOperatorConfig } from '../../../dev/server/operatorRoutes';
 import { createSimulation, type Simulation } from '../../../dev/server/simulation';
 import { createOperatorClient } from '../../../relay/src/operator/operatorClient';
-import { formatTestTime, NOW_MS } from '../../support/builders';
+import { buildPushPayload } from '../../support/alertBuilders';
+import { NOW_MS } from '../../support/builders';
 
 const { signal } = new AbortController();
-const payload: PushPayload = {
-  alertId: 'alert-1',
-  kind: 'leave_now',
-  stationId: 'AM',
-  directionId: 'C-CS',
-  trainArrivalAt: formatTestTime(480),
-  expiresAt: formatTestTime(60),
-};
+const payload = buildPushPayload();
 
 let nowMs: number;
 let simulation: Simulation;
@@ -124,5 +118,18 @@ describe('GET /basemap.pmtiles', () => {
       body: 'import',
       headers: { 'access-control-allow-origin': '*' },
     });
+  });
+});
+
+describe('the night control in the morning', () => {
+  beforeEach(() => postCommand({ type: 'setNight', isEnabled: true }));
+
+  it('moves the clock to the following night', () => {
+    expect(new Date(simulation.getNowMs()).toISOString()).toMatch(/^2027-01-12T02:/);
+  });
+
+  it('restores the clock when it is turned off', async () => {
+    await postCommand({ type: 'setNight', isEnabled: false });
+    expect(simulation.getNowMs()).toBe(NOW_MS);
   });
 });
