@@ -26,6 +26,10 @@ const SWC_PACKAGE_PATTERN = `/node_modules/(${SWC_PACKAGES.join('|')})`;
 const APP_TEST_DIRECTORIES = ['test/unit/app', 'test/integration/app', 'test/acceptance'];
 
 const sharedConfig = {
+  // Without `roots`, each project crawls node_modules at start-up.
+  roots: ['core', 'dev', 'relay', 'scripts', 'src', 'test'].map((name) => `<rootDir>/${name}`),
+  // Global look-ups are slow in Jest's sandbox, and React, zod and numeric tests make millions.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object', 'Promise', 'String'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     // The entry that Metro uses. In the CommonJS build, worklets capture all of react-native.
@@ -51,7 +55,6 @@ function createAppProject(platform, directories) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
     transform: {
       [`${SWC_PACKAGE_PATTERN}.*\\.js$`]: createSwcTransform({ syntax: 'ecmascript', jsx: true }),
@@ -68,13 +71,12 @@ module.exports = {
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // With a cold cache, a file's first test also waits for lazily loaded modules to compile.
   testTimeout: 60_000,
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   globalSetup: '<rootDir>/test/support/reportSkippedTests.ts',
   projects: [
     {
       ...sharedConfig,
       displayName: 'node',
-      // Global look-ups are slow in Jest's sandbox, and numeric tests make millions.
-      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: APP_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
       transform: {
