@@ -1,4 +1,4 @@
-import { formatClockTime, getArrivalTimeMs } from '@bora/core';
+import { formatClockTime } from '@bora/core';
 import {
   APP_LOAD_TIMEOUT_MS,
   startPreview,
@@ -8,6 +8,8 @@ import {
 import { waitUntil } from '../support/waitUntil';
 
 const DELAY_SECONDS = 120;
+/** 240 m from Alameda: the third train is reachable however long the app takes to load. */
+const RIDER_LOCATION = { lat: 38.7365, lon: -9.1315 };
 
 let preview: Preview;
 let app: AppSession;
@@ -16,7 +18,7 @@ jest.setTimeout(APP_LOAD_TIMEOUT_MS);
 
 beforeAll(async () => {
   preview = await startPreview();
-  app = await preview.startSession();
+  app = await preview.startSession({ location: RIDER_LOCATION });
 });
 
 afterAll(async () => {
@@ -30,15 +32,15 @@ it('goes from a station to an alert, follows a delay and opens the notification'
   await app.openApp();
   await getButton(/^Alameda/).click();
 
-  const train = app.listArrivals('AM', 'C-CS').at(-1)!;
-  const trainTime = formatClockTime(getArrivalTimeMs(train));
-  await getButton(`Leave-now alert, ${trainTime} to Cais do Sodré`).click();
+  await getButton(/^Leave-now alert, \d\d:\d\d to Cais do Sodré/)
+    .last()
+    .click();
   const creationResponse = app.page.waitForResponse((response) => response.status() === 201);
   await getButton('Set alert').click();
-  const { id, leaveAt } = await (await creationResponse).json();
+  const { id, leaveAt, trainId } = await (await creationResponse).json();
   const fetchAlert = async () => (await fetch(`${app.relayUrl}/alerts/${id}`)).json();
 
-  await app.sendCommand({ type: 'delayTrain', trainId: train.trainId, seconds: DELAY_SECONDS });
+  await app.sendCommand({ type: 'delayTrain', trainId, seconds: DELAY_SECONDS });
   await waitUntil(async () => (await fetchAlert()).state === 'updated');
   const movedLeaveAtMs = Date.parse((await fetchAlert()).leaveAt);
   expect((movedLeaveAtMs - Date.parse(leaveAt)) / 1000).toBeCloseTo(DELAY_SECONDS, -1);
