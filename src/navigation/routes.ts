@@ -26,7 +26,7 @@ export type StackParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** `stationId` may come from a deep link, so it may be unknown. */
-  StationDetail: { stationId: string };
+  StationDetail: { stationId: string; firstDirectionId?: string };
   StationWalk: { stationId: string };
   TrainList: undefined;
   RouteDetail: { routeId: string };

@@ -15,10 +15,26 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function StationDetailScreen({ route }: ScreenProps<'StationDetail'>) {
   const station = findStation(network, route.params.stationId);
-  return station ? <StationDetail key={station.id} station={station} /> : <StationNotFound />;
+  if (!station) return <StationNotFound />;
+  return (
+    <StationDetail
+      key={station.id}
+      station={station}
+      firstDirectionId={route.params.firstDirectionId}
+    />
+  );
 }
 
-function StationDetail({ station }: { station: Station }) {
+interface StationDetailProps {
+  station: Station;
+  /** The direction of the alert that opened the screen. */
+  firstDirectionId: string | undefined;
+}
+
+function StationDetail({ station, firstDirectionId }: StationDetailProps) {
+  const directions = [...getBoardableDirections(network, station.id)].sort(
+    (left, right) => Number(right.id === firstDirectionId) - Number(left.id === firstDirectionId),
+  );
   const riderWalk = useRiderWalk(station.id);
   useSnapshotPolling('arrivals');
   useSnapshotPolling('status');
@@ -33,7 +49,7 @@ function StationDetail({ station }: { station: Station }) {
         {station.lineIds.map((lineId) => (
           <LineNotice key={lineId} lineId={lineId} />
         ))}
-        {getBoardableDirections(network, station.id).map((direction) => (
+        {directions.map((direction) => (
           <DirectionCard
             key={direction.id}
             stationId={station.id}

@@ -12,6 +12,7 @@ import { useLocationRequest } from '@/hooks/origin/useLocationRequest';
 import { useOrigin } from '@/hooks/origin/useOrigin';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Place } from '@/services/places/place';
+import { useOriginStore } from '@/stores/originStore';
 import {
   addRecentPlace,
   setSavedPlace,
@@ -74,6 +75,7 @@ function SavedPlaceSearch({ name }: { name: SavedPlaceName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const savedPlace = usePlacesStore((places) => places[name]);
+  const addressOrigin = useOriginStore((origin) => origin.addressOrigin);
 
   function savePlace(place: Place | null) {
     setSavedPlace(name, place);
@@ -87,6 +89,16 @@ function SavedPlaceSearch({ name }: { name: SavedPlaceName }) {
       fieldLabel={t('trip.search.fieldLabel')}
       onSelect={savePlace}
     >
+      {addressOrigin && (
+        <GroupedList>
+          <ListRow
+            leading={<IconCircle icon="location" size={32} />}
+            title={addressOrigin.label}
+            subtitle={t('settings.origin.typedAddress')}
+            onPress={() => savePlace(addressOrigin)}
+          />
+        </GroupedList>
+      )}
       <EmptyState
         icon={SAVED_PLACE_ICONS[name]}
         title={savedPlace?.label}

@@ -16,7 +16,7 @@ import { useTripPlace } from '@/hooks/trip/useTripPlace';
 import { useTripPlan } from '@/hooks/trip/useTripPlan';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { storeRoute } from '@/stores/routesStore';
-import { updateTrip } from '@/stores/tripStore';
+import { updateTrip, useTripStore } from '@/stores/tripStore';
 
 const SHEET_HEIGHT_RATIO = 0.6;
 
@@ -24,6 +24,7 @@ export function TripScreen() {
   useTripLink();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
+  const trip = useTripStore();
   const from = useTripPlace('from');
   const to = useTripPlace('to');
   const plan = useTripPlan(from, to);
@@ -45,6 +46,7 @@ export function TripScreen() {
     <MapSheet
       defaultHeightRatio={SHEET_HEIGHT_RATIO}
       bottomInset={bottomInset}
+      contentKey={trip}
       renderMap={(sheetHeight) => (
         <TripMap
           route={selection.selectedRoute}

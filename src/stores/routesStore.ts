@@ -49,6 +49,11 @@ function isSameDeparture(left: Route, right: Route): boolean {
   return left.id === right.id && Math.abs(gapMs) <= TRAIN_MATCH_TOLERANCE_MS;
 }
 
+/** The pinned copy of `route`: the same path on the same train. */
+export function findPinnedRoute(routes: StoredRoute[], route: Route): StoredRoute | undefined {
+  return routes.find((stored) => stored.isPinned && isSameDeparture(stored.route, route));
+}
+
 export function updateStoredRoute(id: string, changes: Partial<StoredRoute>): void {
   useRoutesStore.setState(({ routes }) => ({
     routes: routes.map((stored) => (stored.id === id ? { ...stored, ...changes } : stored)),
@@ -58,7 +63,7 @@ export function updateStoredRoute(id: string, changes: Partial<StoredRoute>): vo
 /** Returns the stored route's id, which is reused for the same path on the same train. */
 export function storeRoute(trip: Pick<StoredRoute, 'route' | 'from' | 'to'>): string {
   const pinnedRoutes = useRoutesStore.getState().routes.filter(({ isPinned }) => isPinned);
-  const existingRoute = pinnedRoutes.find(({ route }) => isSameDeparture(route, trip.route));
+  const existingRoute = findPinnedRoute(pinnedRoutes, trip.route);
   if (existingRoute) {
     updateStoredRoute(existingRoute.id, trip);
     return existingRoute.id;

@@ -45,6 +45,12 @@ export function formatDuration(t: TFunction, seconds: number): string {
   });
 }
 
+/** The time left before leaving: "4 min", rounded down, or "55 s". */
+export function formatLeadDuration(t: TFunction, seconds: number): string {
+  if (seconds < 60) return t('stations.advice.seconds', { seconds });
+  return formatDuration(t, floorToMinute(seconds));
+}
+
 /** "2 minutes", for screen readers. It changes once a minute, so it is not announced each tick. */
 export function formatSpokenDuration(t: TFunction, seconds: number): string {
   if (seconds < 60) return t('common.duration.underOneMinute');

@@ -48,7 +48,7 @@ export const scenes: Scene[] = [
     async setUp(app) {
       await seedAlerts(app, [buildAlert(app, { state: 'fired', walkSeconds: 840 })]);
       await app.openApp('/');
-      await waitForText(app, app.translate('alerts.card.trainIn'));
+      await waitForText(app, app.translate('alerts.card.leaveNow'));
     },
   },
   {

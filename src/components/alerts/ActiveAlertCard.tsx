@@ -2,25 +2,31 @@ import { formatClockTime, getDirection, getLine } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { network } from '@/constants/network';
 import { corners, spacing } from '@/constants/theme';
 import { useAlertCardState } from '@/hooks/alerts/useAlertCardState';
 import { useAlertNavigation } from '@/hooks/alerts/useAlertNavigation';
+import { useTripDestination } from '@/hooks/alerts/useTripDestination';
 import type { StoredAlert } from '@/services/alerts/storedAlert';
-import { cancelAlert } from '@/stores/alertsStore';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { getLineName } from '@/utils/labels';
 import { AlertCardSummary } from './AlertCardSummary';
 
 const PHASE_ICONS = { waiting: 'notifications', due: 'walk' } as const;
 
-export function ActiveAlertCard({ alert }: { alert: StoredAlert }) {
+interface ActiveAlertCardProps {
+  alert: StoredAlert;
+  onCancel: (alertId: string) => void;
+}
+
+export function ActiveAlertCard({ alert, onCancel }: ActiveAlertCardProps) {
   const { t } = useTranslation();
   const state = useAlertCardState(alert);
   const isOnline = useDeviceStore((device) => device.isOnline);
   const { openAlert, openJourney, openNextTrain } = useAlertNavigation(alert);
+  const destination = useTripDestination(alert.routeId);
   if (!state) return null;
 
   const { lineId } = getDirection(network, alert.directionId);
@@ -42,7 +48,7 @@ export function ActiveAlertCard({ alert }: { alert: StoredAlert }) {
         </AppText>
         <Touchable
           aria-label={t(isDue ? 'alerts.dismissAlertAt' : 'alerts.cancelAlertAt', { time })}
-          onPress={() => cancelAlert(alert.id)}
+          onPress={() => onCancel(alert.id)}
           style={styles.cancelButton}
         >
           {isDue ? (
@@ -60,13 +66,19 @@ export function ActiveAlertCard({ alert }: { alert: StoredAlert }) {
         color={textColour}
         onPress={isDue || alert.routeId ? openJourney : openAlert}
       />
+      {destination !== undefined && (
+        <CardNote icon="flag" color={textColour} text={t('alerts.tripTo', { destination })} />
+      )}
       {state.lineState !== 'normal' && (
-        <CardWarning
+        <CardNote
+          icon="warning"
           color={textColour}
           text={t(`common.lineHeadlines.${state.lineState}`, { name: getLineName(t, lineId) })}
         />
       )}
-      {!isDue && !isOnline && <CardWarning color={textColour} text={t('alerts.card.offline')} />}
+      {!isDue && !isOnline && (
+        <CardNote icon="warning" color={textColour} text={t('alerts.card.offline')} />
+      )}
       {isDue && (
         <Touchable
           aria-label={t('alerts.nextTrain')}
@@ -82,10 +94,10 @@ export function ActiveAlertCard({ alert }: { alert: StoredAlert }) {
   );
 }
 
-function CardWarning({ text, color }: { text: string; color: string }) {
+function CardNote({ icon, text, color }: { icon: IconName; text: string; color: string }) {
   return (
-    <View style={styles.warning}>
-      <Icon name="warning" size={16} style={{ color }} />
+    <View style={styles.note}>
+      <Icon name={icon} size={16} style={{ color }} />
       <AppText variant="label" style={[styles.text, { color }]}>
         {text}
       </AppText>
@@ -98,6 +110,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
   cancelButton: { alignItems: 'flex-end' },
-  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.md },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.md },
   nextTrainButton: { ...corners.pill, alignItems: 'center', marginTop: spacing.lg },
 });

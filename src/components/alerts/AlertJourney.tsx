@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { LineBadge } from '@/components/common/LineBadge';
 import { network } from '@/constants/network';
 import { spacing } from '@/constants/theme';
-import { useRoutesStore } from '@/stores/routesStore';
+import { useTripDestination } from '@/hooks/alerts/useTripDestination';
 import { getStationName } from '@/utils/labels';
 
 interface AlertJourneyProps {
@@ -24,9 +24,7 @@ export function AlertJourney({
 }: AlertJourneyProps) {
   const { t } = useTranslation();
   const { lineId, terminusStationId } = getDirection(network, directionId);
-  const tripDestination = useRoutesStore(
-    ({ routes }) => routes.find(({ id }) => id === routeId)?.to.label,
-  );
+  const tripDestination = useTripDestination(routeId);
 
   return (
     <View style={styles.journey}>

@@ -2,10 +2,12 @@ import { isAlertActive, MAX_ACTIVE_ALERT_COUNT } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { GroupedList } from '@/components/common/GroupedList';
+import { useAlertCancellation } from '@/hooks/alerts/useAlertCancellation';
 import { useAlertsStore } from '@/stores/alertsStore';
 import { AlertRow } from './AlertRow';
 
 export function AlertLimitNotice() {
+  const cancelAlert = useAlertCancellation();
   const { t } = useTranslation();
   const activeAlerts = useAlertsStore(({ alerts }) => alerts).filter(isAlertActive);
   return (
@@ -17,7 +19,7 @@ export function AlertLimitNotice() {
       />
       <GroupedList>
         {activeAlerts.map((alert) => (
-          <AlertRow key={alert.id} alert={alert} />
+          <AlertRow key={alert.id} alert={alert} onCancel={cancelAlert} />
         ))}
       </GroupedList>
     </>

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { GroupedList } from '@/components/common/GroupedList';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { useAlertCancellation } from '@/hooks/alerts/useAlertCancellation';
 import { useAlertsStore } from '@/stores/alertsStore';
 import { AlertRow } from './AlertRow';
 import { RevokedPermissionBanner } from './RevokedPermissionBanner';
 
 /** The active alerts, then those that were not delivered. */
 export function AlertList() {
+  const cancelAlert = useAlertCancellation();
   const { t } = useTranslation();
   const alerts = useAlertsStore((state) => state.alerts);
   const activeAlerts = alerts.filter(isAlertActive);
@@ -24,7 +26,7 @@ export function AlertList() {
         title={isEmpty ? t('alerts.list.title') : t('alerts.list.titleWithCount', counts)}
       >
         {listedAlerts.map((alert) => (
-          <AlertRow key={alert.id} alert={alert} />
+          <AlertRow key={alert.id} alert={alert} onCancel={cancelAlert} />
         ))}
         {isEmpty && (
           <ListRow

@@ -8,10 +8,10 @@ import { Touchable } from '@/components/common/Touchable';
 import { network } from '@/constants/network';
 import { spacing } from '@/constants/theme';
 import { useAlertNavigation } from '@/hooks/alerts/useAlertNavigation';
+import { useTripDestination } from '@/hooks/alerts/useTripDestination';
 import { useClockValue } from '@/hooks/useClockValue';
 import { isTomorrow } from '@/utils/relativeTime';
 import { getAlertStatus, isAlertEnabled, type StoredAlert } from '@/services/alerts/storedAlert';
-import { cancelAlert } from '@/stores/alertsStore';
 import { getStationName, getTerminusName } from '@/utils/labels';
 import { AlertStatusLabel } from './AlertStatusLabel';
 
@@ -20,9 +20,15 @@ function getTitleKey(alert: StoredAlert, nowMs: number) {
   return isTomorrow(Date.parse(alert.leaveAt), nowMs) ? 'leaveTomorrow' : 'leaveAt';
 }
 
-export function AlertRow({ alert }: { alert: StoredAlert }) {
+interface AlertRowProps {
+  alert: StoredAlert;
+  onCancel: (alertId: string) => void;
+}
+
+export function AlertRow({ alert, onCancel }: AlertRowProps) {
   const { t } = useTranslation();
   const { openNextTrain } = useAlertNavigation(alert);
+  const destination = useTripDestination(alert.routeId);
   const titleKey = useClockValue((nowMs) => getTitleKey(alert, nowMs));
   const time = formatClockTime(Date.parse(alert.leaveAt));
   const hasEnded = !isAlertActive(alert);
@@ -39,6 +45,11 @@ export function AlertRow({ alert }: { alert: StoredAlert }) {
               destination: getTerminusName(alert.directionId),
             })}
           </AppText>
+          {destination !== undefined && (
+            <AppText variant="label" color="secondaryText">
+              {t('alerts.tripTo', { destination })}
+            </AppText>
+          )}
           <AlertStatusLabel status={getAlertStatus(alert)} />
         </View>
         {hasEnded && (
@@ -56,7 +67,7 @@ export function AlertRow({ alert }: { alert: StoredAlert }) {
       {!alert.isCancelPending && (
         <Touchable
           aria-label={t(hasEnded ? 'alerts.dismissAlertAt' : 'alerts.cancelAlertAt', { time })}
-          onPress={() => cancelAlert(alert.id)}
+          onPress={() => onCancel(alert.id)}
           style={styles.cancelButton}
         >
           {hasEnded ? (

@@ -17,7 +17,7 @@ import { MapCanvas } from './MapCanvas';
 
 const MIN_VIEW_RADIUS_METERS = 150;
 /** Leaves room for a label beside the outermost station. */
-const SIDE_PADDING = 64;
+const SIDE_PADDING = 88;
 
 interface RouteMapProps {
   rides: Ride[];

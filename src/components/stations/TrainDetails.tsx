@@ -2,6 +2,7 @@ import { formatClockTime } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { useClockValue } from '@/hooks/useClockValue';
+import { getFiredAlertAdvice, type StoredAlert } from '@/services/alerts/storedAlert';
 import { formatAdvice } from '@/services/departures/departureLabels';
 import { getListedTrainAdvice, type ListedTrain } from '@/services/departures/trainAdvice';
 import { isShortTurn } from '@/services/departures/visibleArrivals';
@@ -9,11 +10,11 @@ import { formatDuration, formatSpokenDuration, getStationName } from '@/utils/la
 
 interface TrainDetailsProps {
   train: ListedTrain;
-  alertLeaveAt: string | undefined;
+  alert: StoredAlert | undefined;
 }
 
 /** The lines of text beside a train's countdown. */
-export function TrainDetails({ train, alertLeaveAt }: TrainDetailsProps) {
+export function TrainDetails({ train, alert }: TrainDetailsProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -22,15 +23,29 @@ export function TrainDetails({ train, alertLeaveAt }: TrainDetailsProps) {
           {t('stations.train.endsAt', { destination: getStationName(train.destinationId) })}
         </AppText>
       )}
-      {alertLeaveAt ? (
-        <AppText variant="labelStrong" color="success">
-          {t('stations.train.alertSet', { time: formatClockTime(Date.parse(alertLeaveAt)) })}
-        </AppText>
-      ) : (
-        <AdviceLabel train={train} />
-      )}
+      {alert ? <AlertLabel train={train} alert={alert} /> : <AdviceLabel train={train} />}
       {train.isLive && <ArrivalCaption train={train} />}
     </>
+  );
+}
+
+function AlertLabel({ train, alert }: { train: ListedTrain; alert: StoredAlert }) {
+  const { t } = useTranslation();
+  const text = useClockValue((nowMs) => {
+    const leaveAtMs = Date.parse(alert.leaveAt);
+    if (nowMs < leaveAtMs)
+      return t('stations.train.alertSet', { time: formatClockTime(leaveAtMs) });
+
+    // Once the train is out of reach from the origin, the rider is taken to be on the way.
+    const advice = getFiredAlertAdvice(alert, train.arrivalMs, nowMs);
+    const hasAdvice = train.isLive && train.heldSeconds === null && advice.kind !== 'unreachable';
+    return hasAdvice ? formatAdvice(t, advice).text : t('stations.train.alertFired');
+  });
+
+  return (
+    <AppText variant="labelStrong" color="success">
+      {text}
+    </AppText>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
 import { Divider } from '@/components/common/Divider';
 import { spacing } from '@/constants/theme';
-import { useTrainAlert } from '@/hooks/alerts/useTrainAlert';
+import { useFiredTrainAlert, useTrainAlert } from '@/hooks/alerts/useTrainAlert';
 import { usePlatformArrivals } from '@/hooks/stations/useArrivals';
 import type { ListedTrain } from '@/services/departures/trainAdvice';
 import { ArrivalTime } from './ArrivalTime';
@@ -19,7 +19,8 @@ interface TrainRowProps extends ListedTrain {
 /** Its props omit `fetchedAt`, so a poll that confirms the train's time does not re-render it. */
 export const TrainRow = memo(function TrainRow({ isFirst, ...train }: TrainRowProps) {
   const { fontScale } = useWindowDimensions();
-  const alert = useTrainAlert(train);
+  const firedAlert = useFiredTrainAlert(train);
+  const alert = useTrainAlert(train) ?? firedAlert;
 
   return (
     <Animated.View entering={FadeIn} exiting={FadeOut} layout={LinearTransition}>
@@ -29,7 +30,7 @@ export const TrainRow = memo(function TrainRow({ isFirst, ...train }: TrainRowPr
             <TrainTime {...train} isFirst={isFirst} />
           </View>
           <View style={[styles.details, { flexBasis: COLUMN_WIDTH * fontScale }]}>
-            <TrainDetails train={train} alertLeaveAt={alert?.leaveAt} />
+            <TrainDetails train={train} alert={alert} />
           </View>
         </View>
         <TrainAlertButton train={train} hasAlert={alert !== undefined} />

@@ -5,12 +5,12 @@ import { AppText } from '@/components/common/AppText';
 import type { ColorName } from '@/constants/theme';
 import { useClockValue } from '@/hooks/useClockValue';
 import { getDepartureStatus, type DepartureStatus } from '@/services/trip/departureStatus';
-import { floorToMinute, formatDuration, formatSpokenDuration } from '@/utils/labels';
+import { floorToMinute, formatLeadDuration, formatSpokenDuration } from '@/utils/labels';
 import { formatDepartureStatus } from './routeLabels';
 
 const STATUS_COLORS: Record<DepartureStatus['kind'], ColorName> = {
   leaveIn: 'success',
-  leaveNow: 'warning',
+  leaveNow: 'success',
   leaveAt: 'text',
   trainAt: 'text',
   departed: 'secondaryText',
@@ -26,9 +26,7 @@ interface DepartureLabelProps {
 export function DepartureLabel({ summary, isLive, size }: DepartureLabelProps) {
   const { t } = useTranslation();
   const formatSeconds = (seconds: number) =>
-    size === 'large' || seconds < 60
-      ? formatCountdown(seconds)
-      : formatDuration(t, floorToMinute(seconds));
+    size === 'large' ? formatCountdown(seconds) : formatLeadDuration(t, seconds);
 
   const { kind, text, spokenText } = useClockValue((nowMs) => {
     const status = getDepartureStatus(summary, isLive, nowMs);

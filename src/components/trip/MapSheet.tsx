@@ -3,7 +3,7 @@ import BottomSheet, {
   useBottomSheet,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,11 +23,15 @@ interface MapSheetProps {
   bottomInset: number;
   /** Receives the height of the sheet, above which the map frames its content. */
   renderMap: (sheetHeight: number) => ReactNode;
+  /** A change returns the sheet to its default height, so that new content is in view. */
+  contentKey?: unknown;
   children: ReactNode;
 }
 
 /** A full-screen map under a glass sheet that snaps to three heights. */
-export function MapSheet({ defaultHeightRatio, bottomInset, renderMap, children }: MapSheetProps) {
+export function MapSheet(props: MapSheetProps) {
+  const { defaultHeightRatio, bottomInset, renderMap, contentKey, children } = props;
+  const sheetRef = useRef<BottomSheet>(null);
   const styles = useStyleSheet(buildStyles);
   const { height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
@@ -40,10 +44,13 @@ export function MapSheet({ defaultHeightRatio, bottomInset, renderMap, children 
     [collapsedHeight, defaultHeight, expandedHeight],
   );
 
+  useEffect(() => sheetRef.current?.snapToIndex(DEFAULT_SNAP_INDEX), [contentKey]);
+
   return (
     <View style={styles.screen}>
       {renderMap(isCollapsed ? collapsedHeight : defaultHeight)}
       <BottomSheet
+        ref={sheetRef}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}

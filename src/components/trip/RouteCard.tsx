@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { spacing } from '@/constants/theme';
+import { useRouteAlert } from '@/hooks/alerts/useRouteAlert';
+import { findPinnedRoute, useRoutesStore } from '@/stores/routesStore';
 import { DepartureLabel } from './DepartureLabel';
 import { LegChips } from './LegChips';
 import { OptionCard } from './OptionCard';
@@ -27,7 +29,9 @@ interface RouteCardProps {
 export function RouteCard({ route, isLive, isSelected, hasBecomeBest, onPress }: RouteCardProps) {
   const { t } = useTranslation();
   const summary = summarizeRoute(route);
+  const alert = useRouteAlert(useRoutesStore(({ routes }) => findPinnedRoute(routes, route)?.id));
   const details = joinDetails([
+    alert && t('trip.route.alertSet'),
     hasBecomeBest && t('trip.route.nowBest'),
     formatRouteDetails(t, summary),
   ]);

@@ -15,6 +15,6 @@ export function useAlertNavigation(alert: StoredAlert) {
     openJourney: () =>
       routeId
         ? navigation.navigate('RouteDetail', { routeId })
-        : navigation.navigate('StationDetail', { stationId }),
+        : navigation.navigate('StationDetail', { stationId, firstDirectionId: directionId }),
   };
 }

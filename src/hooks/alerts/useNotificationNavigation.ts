@@ -11,14 +11,14 @@ export function useNotificationNavigation(): void {
   const navigation = useNavigation();
 
   useEffect(() => {
-    function openTarget({ alertId, stationId }: PushPayload) {
+    function openTarget({ alertId, stationId, directionId }: PushPayload) {
       if (!useSettingsStore.getState().isOnboarded) return;
 
       // On iOS, a screen that is pushed over an open sheet is presented as another modal.
       navigation.dispatch(StackActions.popTo('Tabs'));
       const routeId = findStoredAlert(alertId)?.routeId;
       if (routeId) navigation.navigate('RouteDetail', { routeId });
-      else navigation.navigate('StationDetail', { stationId });
+      else navigation.navigate('StationDetail', { stationId, firstDirectionId: directionId });
     }
 
     return notificationSource.watchPresses(openTarget);

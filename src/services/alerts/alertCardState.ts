@@ -1,10 +1,16 @@
-import { createConditionsLookup, isAlertActive, type AlertFeed, type LineState } from '@bora/core';
+import {
+  createConditionsLookup,
+  isAlertActive,
+  type AlertFeed,
+  type LineState,
+  type PlatformConditions,
+} from '@bora/core';
 import { network } from '@/constants/network';
 import { isTomorrow, isWithinCountdownRange } from '@/utils/relativeTime';
-import { getTrainStop, type StoredAlert } from './storedAlert';
+import { getFiredAlertAdvice, getTrainStop, type StoredAlert } from './storedAlert';
 import { findLiveTrain } from './trainStop';
 
-const COUNTDOWN_HEADLINES = ['leaveIn', 'leaveInAbout', 'trainIn'] as const;
+const COUNTDOWN_HEADLINES = ['leaveIn', 'leaveInAbout', 'leaveNow', 'trainIn'] as const;
 
 type CardHeadline =
   | (typeof COUNTDOWN_HEADLINES)[number]
@@ -12,6 +18,8 @@ type CardHeadline =
   | 'leaveAtAbout'
   | 'leaveTomorrow'
   | 'trainAt'
+  | 'trainHeld'
+  | 'trainUnlisted'
   | 'lineClosed';
 
 export interface AlertCardState {
@@ -35,19 +43,36 @@ export function isCountdownShown({ headline }: AlertCardState): boolean {
   return COUNTDOWN_HEADLINES.some((countdownHeadline) => countdownHeadline === headline);
 }
 
-function getWaitingHeadline(alert: StoredAlert, conditions: CardConditions): CardHeadline {
+function getWaitingHeadline(
+  alert: StoredAlert,
+  platform: PlatformConditions | null,
+  { isFeedLive, nowMs }: CardConditions,
+): CardHeadline {
   const leaveAtMs = Date.parse(alert.leaveAt);
   const isEstimate = alert.trainId === null;
-  if (conditions.isFeedLive && isWithinCountdownRange(leaveAtMs, conditions.nowMs)) {
+  if (isFeedLive && isWithinCountdownRange(leaveAtMs, nowMs)) {
+    if (platform?.lineState === 'closed') return 'lineClosed';
+    if (findLiveTrain(getTrainStop(alert), platform)?.isHeld) return 'trainHeld';
     return isEstimate ? 'leaveInAbout' : 'leaveIn';
   }
-  if (isTomorrow(leaveAtMs, conditions.nowMs)) return 'leaveTomorrow';
+  if (isTomorrow(leaveAtMs, nowMs)) return 'leaveTomorrow';
   return isEstimate ? 'leaveAtAbout' : 'leaveAt';
 }
 
-function getDueHeadline(lineState: LineState, isTrainMoving: boolean): CardHeadline {
-  if (lineState === 'closed') return 'lineClosed';
-  return isTrainMoving ? 'trainIn' : 'trainAt';
+function getDueHeadline(
+  alert: StoredAlert,
+  platform: PlatformConditions | null,
+  { isFeedLive, nowMs }: CardConditions,
+): CardHeadline {
+  if (platform?.lineState === 'closed') return 'lineClosed';
+  if (!isFeedLive || !platform?.trains.length) return 'trainAt';
+
+  const train = findLiveTrain(getTrainStop(alert), platform);
+  if (!train) return alert.trainId === null ? 'trainAt' : 'trainUnlisted';
+  if (train.isHeld) return 'trainAt';
+  return getFiredAlertAdvice(alert, train.arrivalMs, nowMs).kind === 'leaveNow'
+    ? 'leaveNow'
+    : 'trainIn';
 }
 
 /** Null when the alert has no card: it is cancelled or missed, or its train has gone. */
@@ -57,29 +82,28 @@ export function getAlertCardState(
 ): AlertCardState | null {
   if (alert.isCancelPending || alert.state === 'missed') return null;
 
-  const { feed, isFeedLive, nowMs } = conditions;
+  const { feed, nowMs } = conditions;
   const stop = getTrainStop(alert);
-  const platformConditions = createConditionsLookup(network, feed, nowMs)(stop);
-  const lineState = platformConditions?.lineState ?? 'normal';
+  const platform = createConditionsLookup(network, feed, nowMs)(stop);
+  const lineState = platform?.lineState ?? 'normal';
   const leaveAtMs = Date.parse(alert.leaveAt);
 
   if (isAlertActive(alert) && nowMs < leaveAtMs) {
+    const headline = getWaitingHeadline(alert, platform, conditions);
     return {
       phase: 'waiting',
       startMs: Date.parse(alert.createdAt),
-      endMs: leaveAtMs,
-      headline: getWaitingHeadline(alert, conditions),
+      endMs: headline === 'lineClosed' ? stop.arrivalMs : leaveAtMs,
+      headline,
       arrivalMs: stop.arrivalMs,
       lineState,
     };
   }
 
   // The relay stops following the train when the alert fires, so the snapshot takes over.
-  const liveTrain = findLiveTrain(stop, platformConditions);
-  const { arrivalMs } = liveTrain ?? stop;
+  const { arrivalMs } = findLiveTrain(stop, platform) ?? stop;
   if (arrivalMs < nowMs) return null;
 
-  const isTrainMoving = isFeedLive && liveTrain !== undefined && !liveTrain.isHeld;
-  const headline = getDueHeadline(lineState, isTrainMoving);
+  const headline = getDueHeadline(alert, platform, conditions);
   return { phase: 'due', startMs: leaveAtMs, endMs: arrivalMs, headline, arrivalMs, lineState };
 }

@@ -1,9 +1,12 @@
 import {
   calculateTrainArrivalTime,
   DAY_MS,
+  getLeaveAdvice,
   isAlertActive,
   leaveAlertSchema,
+  SHIFT_THRESHOLD_MS,
   type AlertState,
+  type LeaveAdvice,
 } from '@bora/core';
 import { z } from 'zod';
 import { placeSchema } from '@/services/places/place';
@@ -43,4 +46,15 @@ export function isAlertExpired(alert: StoredAlert, nowMs: number): boolean {
 export function getAlertStatus(alert: StoredAlert): AlertStatus {
   if (alert.isCancelPending) return 'cancelPending';
   return alert.state === 'scheduled' && alert.trainId === null ? 'estimated' : alert.state;
+}
+
+/** Agrees with the notification, which ignores a delay below the relay's shift threshold. */
+export function getFiredAlertAdvice(
+  alert: StoredAlert,
+  arrivalMs: number,
+  nowMs: number,
+): LeaveAdvice {
+  const advice = getLeaveAdvice(arrivalMs, alert, nowMs);
+  const isDue = advice.kind === 'leaveLater' && advice.seconds * 1000 < SHIFT_THRESHOLD_MS;
+  return isDue ? { kind: 'leaveNow' } : advice;
 }

@@ -1,6 +1,6 @@
 import { formatClockTime, type LeaveAdvice } from '@bora/core';
 import type { TFunction } from 'i18next';
-import { floorToMinute, formatDuration, formatSpokenDuration } from '@/utils/labels';
+import { floorToMinute, formatLeadDuration, formatSpokenDuration } from '@/utils/labels';
 import type { NoTrainsReason } from './noTrainsReason';
 
 interface AdviceLabel {
@@ -14,12 +14,8 @@ export function formatAdvice(t: TFunction, advice: LeaveAdvice): AdviceLabel {
     return { text, spokenText: text };
   }
 
-  const flooredSeconds = floorToMinute(advice.seconds);
-  const duration =
-    flooredSeconds > 0
-      ? formatDuration(t, flooredSeconds)
-      : t('stations.advice.seconds', { seconds: advice.seconds });
-  const spokenDuration = formatSpokenDuration(t, flooredSeconds);
+  const duration = formatLeadDuration(t, advice.seconds);
+  const spokenDuration = formatSpokenDuration(t, floorToMinute(advice.seconds));
   return {
     text: t('stations.advice.leaveLater', { duration }),
     spokenText: t('stations.advice.leaveLater', { duration: spokenDuration }),

@@ -101,7 +101,7 @@ function layOutLabelsAtScale(
  * MapLibre keeps labels off each other but not off lines, so each label is given the side of its
  * station where it covers the fewest points of `tracks`. The overview omits any that covers one.
  */
-export function placeStationLabels(stations: MapStation[], tracks: Coordinates[]): StationLabel[] {
+export function layOutStationLabels(stations: MapStation[], tracks: Coordinates[]): StationLabel[] {
   const majorStations = stations.filter((station) => station.isMajor);
   const orderedStations = [...majorStations, ...stations.filter((station) => !station.isMajor)];
   const overviewLabels = layOutLabelsAtScale(majorStations, tracks, OVERVIEW_METERS_PER_POINT)

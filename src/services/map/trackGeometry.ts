@@ -9,7 +9,7 @@ import {
   type TrackPaths,
 } from '@bora/core';
 import { network } from '@/constants/network';
-import { placeStationLabels, type StationLabel } from './labelPlacement';
+import { layOutStationLabels, type StationLabel } from './labelPlacement';
 
 export interface Ride {
   directionId: string;
@@ -87,7 +87,7 @@ function buildLineTrack(lineId: string): Track {
 }
 
 function addLabels(geometry: Omit<MapGeometry, 'labels'>): MapGeometry {
-  return { ...geometry, labels: placeStationLabels(geometry.stations, listLinePoints(geometry)) };
+  return { ...geometry, labels: layOutStationLabels(geometry.stations, listLinePoints(geometry)) };
 }
 
 export function listLinePoints({ tracks, walks }: Pick<MapGeometry, 'tracks' | 'walks'>) {

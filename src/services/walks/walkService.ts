@@ -30,11 +30,19 @@ export function getOriginKey({ lat, lon }: Coordinates): string {
   return `${rowIndex}:${Math.round(lon / lonStep)}`;
 }
 
-/** Empty when `origin` is far from the network. */
-export function findNearbyStations(origin: Coordinates): Station[] {
+function listStationsByDistance(origin: Coordinates) {
   return network.stations
     .map((station) => ({ station, meters: calculateDistanceMeters(origin, station) }))
-    .sort((left, right) => left.meters - right.meters)
+    .sort((left, right) => left.meters - right.meters);
+}
+
+export function findNearestStation(origin: Coordinates): Station | undefined {
+  return listStationsByDistance(origin)[0]?.station;
+}
+
+/** Empty when `origin` is far from the network. */
+export function findNearbyStations(origin: Coordinates): Station[] {
+  return listStationsByDistance(origin)
     .filter(
       ({ meters }, rank) =>
         meters <= (rank < MIN_NEARBY_STATION_COUNT ? EXTENDED_RANGE_METERS : WALKING_RANGE_METERS),

@@ -2,7 +2,7 @@ import { getDirection, getStation } from '@bora/core';
 import { network } from '@/constants/network';
 import { isTrainApproaching, selectApproachWindow } from '@/services/map/approachWindow';
 import { calculateBounds, limitPadding } from '@/services/map/camera';
-import { placeStationLabels } from '@/services/map/labelPlacement';
+import { layOutStationLabels } from '@/services/map/labelPlacement';
 import { createPointFeature } from '@/services/map/overlayFeatures';
 import { findPressTarget } from '@/services/map/pressTarget';
 import { buildRouteGeometry, classifyStation } from '@/services/map/trackGeometry';
@@ -18,19 +18,19 @@ function buildTrack(eastStep: number, northStep: number) {
   }));
 }
 
-describe('placeStationLabels', () => {
+describe('layOutStationLabels', () => {
   it.each([
     ['beside a north-south line', buildTrack(0, 1), 'left'],
     ['above an east-west line', buildTrack(1, 0), 'bottom'],
     ['in a corner of a crossing', [...buildTrack(0, 1), ...buildTrack(1, 0)], 'bottom-left'],
   ])('puts a label %s', (_description, track, expectedAnchor) => {
-    expect(placeStationLabels([anjos], track)[0].anchor).toBe(expectedAnchor);
+    expect(layOutStationLabels([anjos], track)[0].anchor).toBe(expectedAnchor);
   });
 
   it('moves a label off the label of a neighbour', () => {
     const neighbour = { ...anjos, id: 'XX', lat: anjos.lat + 0.0005 };
 
-    const labels = placeStationLabels([anjos, neighbour], buildTrack(0, 1));
+    const labels = layOutStationLabels([anjos, neighbour], buildTrack(0, 1));
 
     expect(labels.map((label) => label.anchor)).toEqual(['left', 'right']);
   });
