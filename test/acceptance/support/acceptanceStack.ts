@@ -80,7 +80,10 @@ export function setUpAcceptanceStack() {
     await sendCommand('startRelay');
   });
   afterEach(() => sendCommand('stopRelay'));
-  afterAll(() => relayProcess.disconnect());
+  afterAll(async () => {
+    relayProcess.disconnect();
+    await once(relayProcess, 'exit');
+  });
 
   return stack;
 }

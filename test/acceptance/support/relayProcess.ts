@@ -28,7 +28,11 @@ const commands = {
   },
   async sendRequest({ method, path, params, body }) {
     const response = await relay.app.inject({ method, url: path, query: params, body });
-    return { status: response.statusCode, headers: response.headers, body: response.body && response.json() };
+    return {
+      status: response.statusCode,
+      headers: response.headers,
+      body: response.body && response.json(),
+    };
   },
   listPushes: () => pushes,
   waitForAlertState: (alertId: string, state: string) =>
