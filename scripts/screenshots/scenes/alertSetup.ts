@@ -3,6 +3,7 @@ import { buildAlert, seedAlerts } from '../alertSteps';
 import type { AppSession, Scene } from '../scene';
 import { pressButton, waitForText } from '../sceneSteps';
 
+const SHEET_OPENING_MS = 1500;
 const destination = 'Cais do Sodré';
 const places = {
   home: { label: 'Rua Morais Soares 40', lat: 38.7329, lon: -9.1283 },
@@ -27,6 +28,8 @@ async function openLaterTrain(app: AppSession, clockTime?: string): Promise<void
 
 async function submitAlert(app: AppSession, expectedText: string): Promise<void> {
   await openSetup(app);
+  // A click during the slide-in would scroll the sheet's container to reach the button.
+  await app.page.waitForTimeout(SHEET_OPENING_MS);
   await pressButton(app, app.translate('alerts.setup.setAlert'));
   await waitForText(app, expectedText);
 }

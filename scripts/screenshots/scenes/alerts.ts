@@ -13,7 +13,7 @@ export const scenes: Scene[] = [
     isMain: true,
     favoriteStationIds: ['AM'],
     async setUp(app) {
-      await seedAlerts(app, [buildAlert(app)]);
+      await seedAlerts(app, [buildAlert(app, { walkSeconds: 640 })]);
       await app.openApp('/');
       await waitForText(app, app.translate('alerts.card.leaveIn'));
     },

@@ -30,11 +30,17 @@ interface RouteMapProps {
 
 function buildDrawing(key: string, rides: Ride[], walkPolylines: string[]) {
   const walks = walkPolylines.map(decodePolyline).filter((points) => points.length > 0);
-  if (rides.length === 0 && walks.length > 0) {
+  if (rides.length > 0) {
+    const geometry = buildRouteGeometry(rides, walks);
+    return { key, geometry, framedPoints: listLinePoints(geometry) };
+  }
+  if (walks.length > 0) {
     return { key, geometry: buildWalkGeometry(walks), framedPoints: walks.flat() };
   }
-  const geometry = rides.length > 0 ? buildRouteGeometry(rides, walks) : getNetworkGeometry();
-  return { key, geometry, framedPoints: listLinePoints(geometry) };
+  // Above a sheet, the whole network would be too small for its labels.
+  const geometry = getNetworkGeometry();
+  const framedPoints = geometry.stations.filter(({ kind }) => kind === 'interchange');
+  return { key, geometry, framedPoints };
 }
 
 /** Fills its parent and keeps the route in view above `bottomInset`. */
@@ -56,6 +62,7 @@ export function RouteMap({ rides, walkPolylines, from, to, bottomInset }: RouteM
       label={t(hasRoute ? 'map.routeLabel' : 'map.networkLabel')}
       geometry={drawing.geometry}
       pins={pins}
+      isRoute={rides.length > 0}
       bottomInset={bottomInset}
       camera={{
         // The walks change as the rider moves, which must not undo their panning and zooming.

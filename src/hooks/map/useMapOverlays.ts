@@ -19,15 +19,17 @@ import { useRiderFeatures } from './useRiderFeatures';
 export interface MapContent {
   geometry: MapGeometry;
   pins: MapPin[];
+  /** A route keeps its line colours: it may be for a time when a line now closed has reopened. */
+  isRoute?: boolean;
   trainFeatures?: DerivedValue<string>;
   selectedTrainId?: string | null;
 }
 
 /** `content` with the state of the lines and the rider's dot, in the current theme. */
 export function useMapOverlays(content: MapContent): MapOverlay[] {
-  const { geometry, pins, trainFeatures, selectedTrainId = null } = content;
+  const { geometry, pins, isRoute, trainFeatures, selectedTrainId = null } = content;
   const colors = mapColors[useAppTheme().scheme];
-  const lines = useSnapshot('status', (status) => status.lines);
+  const lines = useSnapshot('status', (status) => (isRoute ? [] : status.lines));
   const origin = useOrigin();
 
   const geometryFeatures = useMemo(() => buildGeometryFeatures(geometry), [geometry]);
