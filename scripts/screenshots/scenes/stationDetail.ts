@@ -2,7 +2,7 @@ import type { AppSession, Scene } from '../scene';
 import { disruptRedLine, NIGHT_START_TIME, waitForText } from '../sceneSteps';
 
 const COUNTDOWN_PATTERN = /^\d+:\d\d$/;
-const ROUTED_WALK_PATTERN = /^\d+ min \S/;
+const ROUTED_WALK_PATTERN = /^\d+\smin \S/;
 
 async function openStation(app: AppSession, stationId: string): Promise<void> {
   await app.openApp(`/station/${stationId}`);

@@ -11,7 +11,7 @@ async function openStations(app: AppSession): Promise<void> {
 /** Waits until street routing has replaced the approximate walks. */
 async function openWithWalks(app: AppSession): Promise<void> {
   await openStations(app);
-  await waitForText(app, /^\d+ min$/);
+  await waitForText(app, /^\d+\smin$/);
 }
 
 export const scenes: Scene[] = [

@@ -67,7 +67,10 @@ export function RouteMap({ rides, walkPolylines, from, to, bottomInset }: RouteM
       camera={{
         // The walks change as the rider moves, which must not undo their panning and zooming.
         key: JSON.stringify([rideKeys, walkPolylines.length, pins, bottomInset]),
-        bounds: calculateBounds(drawing.framedPoints, MIN_VIEW_RADIUS_METERS),
+        bounds: calculateBounds(
+          to ? [...drawing.framedPoints, to] : drawing.framedPoints,
+          MIN_VIEW_RADIUS_METERS,
+        ),
         padding: {
           top: insets.top + spacing.xxxl,
           bottom: bottomInset + spacing.xxl,

@@ -36,6 +36,8 @@ export function MapSheet(props: MapSheetProps) {
   const { height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
+  // A hidden screen can measure 0, which makes the sheet lose its snap point.
+  const [isHidden, setIsHidden] = useState(false);
   const collapsedHeight = height * COLLAPSED_HEIGHT_RATIO;
   const defaultHeight = height * defaultHeightRatio;
   const expandedHeight = Math.min(height * EXPANDED_HEIGHT_RATIO, height - top);
@@ -47,9 +49,13 @@ export function MapSheet(props: MapSheetProps) {
   useEffect(() => sheetRef.current?.snapToIndex(DEFAULT_SNAP_INDEX), [contentKey]);
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setIsHidden(nativeEvent.layout.height === 0)}
+    >
       {renderMap(isCollapsed ? collapsedHeight : defaultHeight)}
       <BottomSheet
+        key={String(isHidden)}
         ref={sheetRef}
         accessible={false}
         accessibilityRole={null}
