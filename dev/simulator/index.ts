@@ -1,4 +1,4 @@
-export { DEFAULT_VARIABILITY, NO_VARIABILITY, type Variability } from './movement';
+export { NO_VARIABILITY } from './movement';
 export { createRandom, type Random } from './random';
 export { recordingSchema, replayRecording, type Recording } from './recording';
 export { createSimulator, type Simulator, type SimulatorOptions } from './simulator';
