@@ -5,7 +5,7 @@ import { loadLabelFonts } from './labelFonts';
 import { createPmtilesBasemap } from './pmtilesBasemap';
 
 export function createBrowserMapDependencies(): MapDependencies {
-  const basemapUrl = process.env.EXPO_PUBLIC_BASEMAP_URL as string | undefined;
+  const basemapUrl = process.env.EXPO_PUBLIC_BASEMAP_URL;
   loadLabelFonts();
   return { MapView: BrowserMap, basemap: basemapUrl ? createPmtilesBasemap(basemapUrl) : null };
 }
