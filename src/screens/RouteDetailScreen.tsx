@@ -16,7 +16,7 @@ import { RouteHeader } from '@/components/trip/RouteHeader';
 import { RouteTimeline } from '@/components/trip/RouteTimeline';
 import { TripMap } from '@/components/trip/TripMap';
 import { spacing, type Theme } from '@/constants/theme';
-import { useRouteAlert } from '@/hooks/alerts/useRouteAlert';
+import { useFiredRouteAlert, useRouteAlert } from '@/hooks/alerts/useRouteAlert';
 import { useRouteUpdates } from '@/hooks/trip/useRouteUpdates';
 import { useTripFeed } from '@/hooks/trip/useTripFeed';
 import { useStyleSheet } from '@/hooks/useStyleSheet';
@@ -54,7 +54,8 @@ export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps
 
 /** Once an alert is set for the route's walk, its buffer replaces the default one. */
 function useRouteSummary({ id, route }: StoredRoute): RouteSummary {
-  const alert = useRouteAlert(id);
+  const firedAlert = useFiredRouteAlert(id);
+  const alert = useRouteAlert(id) ?? firedAlert;
   const summary = summarizeRoute(route);
   if (!alert || summary.accessLeg.seconds === 0) return summary;
   return { ...summary, leadTime: alert, leaveAtMs: Date.parse(alert.leaveAt) };

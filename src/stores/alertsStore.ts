@@ -47,7 +47,7 @@ export function removeAlert(alertId: string): void {
   useAlertsStore.setState(({ alerts }) => ({ alerts: alerts.filter(({ id }) => id !== alertId) }));
 }
 
-/** Spares active alerts, so that a wrong device clock cannot lose one. */
+/** Skips active alerts, so that a wrong device clock cannot lose one. */
 export function removeExpiredAlerts(nowMs: number): void {
   for (const alert of useAlertsStore.getState().alerts) {
     if (!isAlertActive(alert) && isAlertExpired(alert, nowMs)) removeAlert(alert.id);

@@ -56,6 +56,7 @@ export function RouteMap({ rides, walkPolylines, from, to, bottomInset }: RouteM
   if (drawing.key !== drawingKey) setDrawing(buildDrawing(drawingKey, rides, walkPolylines));
 
   const pins = buildRoutePins({ from, to }, origin);
+  const framedPins = rides.length > 0 ? [] : pins;
   const hasRoute = rides.length > 0 || walkPolylines.length > 0;
   return (
     <MapCanvas
@@ -65,8 +66,8 @@ export function RouteMap({ rides, walkPolylines, from, to, bottomInset }: RouteM
       isRoute={rides.length > 0}
       bottomInset={bottomInset}
       camera={{
-        // The walks change as the rider moves, which must not undo their panning and zooming.
-        key: JSON.stringify([rideKeys, walkPolylines.length, pins, bottomInset]),
+        // A route's walks and pins change as the rider moves, which must not undo their panning.
+        key: JSON.stringify([rideKeys, walkPolylines.length, framedPins, bottomInset]),
         bounds: calculateBounds(
           to ? [...drawing.framedPoints, to] : drawing.framedPoints,
           MIN_VIEW_RADIUS_METERS,

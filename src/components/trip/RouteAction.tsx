@@ -8,7 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/common/PillButton';
-import { useRouteAlert } from '@/hooks/alerts/useRouteAlert';
+import { useFiredRouteAlert, useRouteAlert } from '@/hooks/alerts/useRouteAlert';
 import { useOrigin } from '@/hooks/origin/useOrigin';
 import { useClockValue } from '@/hooks/useClockValue';
 import type { ScreenProps } from '@/navigation/routes';
@@ -36,6 +36,7 @@ export function RouteAction({ storedRoute, feed }: RouteActionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'RouteDetail'>['navigation']>();
   const alert = useRouteAlert(routeId);
+  const firedAlert = useFiredRouteAlert(routeId);
   const origin = useOrigin();
   const { firstRide, leadTime } = summarizeRoute(route);
   const isUnreachable = useClockValue(
@@ -87,6 +88,8 @@ export function RouteAction({ storedRoute, feed }: RouteActionProps) {
       />
     );
   }
+  if (firedAlert)
+    return <PillButton disabled icon="checkmark" label={t('trip.detail.alertSent')} />;
   return (
     <PillButton icon="notifications" label={t('trip.detail.setAlert')} onPress={openAlertSetup} />
   );

@@ -18,7 +18,7 @@ interface TripResultsProps {
 export function TripResults({ plan, selection, onOpenRoute }: TripResultsProps) {
   const { routes, selectedRoute, selectRoute } = selection;
 
-  function handleRoutePress(route: Route | null) {
+  function showRouteOnMap(route: Route | null) {
     playSelectionHaptic();
     selectRoute(route);
   }
@@ -31,7 +31,7 @@ export function TripResults({ plan, selection, onOpenRoute }: TripResultsProps) 
         <WalkCard
           walk={plan.fasterWalk}
           isSelected={selectedRoute === null}
-          onPress={() => handleRoutePress(null)}
+          onPress={() => showRouteOnMap(null)}
         />
       )}
       {routes.map((route, routeIndex) => (
@@ -41,7 +41,7 @@ export function TripResults({ plan, selection, onOpenRoute }: TripResultsProps) 
           isLive={plan.isLive}
           isSelected={route === selectedRoute}
           hasBecomeBest={routeIndex > 0 && route === plan.routes[0]}
-          onPress={() => (route === selectedRoute ? onOpenRoute(route) : handleRoutePress(route))}
+          onPress={() => (route === selectedRoute ? onOpenRoute(route) : showRouteOnMap(route))}
         />
       ))}
     </>

@@ -6,8 +6,7 @@ export function useAlertNavigation(alert: StoredAlert) {
   const navigation = useNavigation();
   const { stationId, directionId, ...departure } = getTrainStop(alert);
   const routeId = alert.routeId ?? undefined;
-  const walkOrigin = alert.walkOrigin?.isDevicePosition ? undefined : alert.walkOrigin;
-  const setupParams = { stationId, directionId, routeId, walkOrigin };
+  const setupParams = { stationId, directionId, routeId, walkOrigin: alert.walkOrigin };
 
   return {
     openAlert: () => navigation.navigate('AlertSetup', { ...setupParams, departure }),

@@ -7,3 +7,9 @@ export function useRouteAlert(routeId: string | undefined): StoredAlert | undefi
     alerts.find((alert) => isAlertEnabled(alert) && alert.routeId === routeId),
   );
 }
+
+export function useFiredRouteAlert(routeId: string): StoredAlert | undefined {
+  return useAlertsStore(({ alerts }) =>
+    alerts.findLast((alert) => alert.state === 'fired' && alert.routeId === routeId),
+  );
+}

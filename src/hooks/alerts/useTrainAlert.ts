@@ -14,6 +14,6 @@ export function useTrainAlert(stop: TrainStop | undefined): StoredAlert | undefi
   return useStopAlert(stop, isAlertEnabled);
 }
 
-export function useFiredTrainAlert(stop: TrainStop): StoredAlert | undefined {
+export function useFiredTrainAlert(stop: TrainStop | undefined): StoredAlert | undefined {
   return useStopAlert(stop, ({ state }) => state === 'fired');
 }

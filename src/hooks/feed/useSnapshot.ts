@@ -28,8 +28,9 @@ function useSnapshotOptions<Name extends SnapshotName>(name: Name) {
   return queryOptions<Snapshots[Name]>({
     queryKey: getSnapshotQueryKey(name),
     async queryFn() {
+      const wasOffline = !useDeviceStore.getState().isOnline;
       const snapshot = await fetchSnapshot(relayClient, name);
-      useDeviceStore.setState({ isOnline: true });
+      if (wasOffline) useDeviceStore.setState({ isOnline: true });
       correctClockDrift();
       cacheSnapshot(name, snapshot);
       return snapshot;

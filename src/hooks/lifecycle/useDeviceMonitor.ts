@@ -28,7 +28,7 @@ function watchAppState(queryClient: QueryClient): () => void {
     const isForeground = appState !== 'background';
     tickClock();
     useDeviceStore.setState({ isForeground });
-    // The refetch on resume would otherwise wait for a request that died during the suspension.
+    // The refetch on resume would otherwise wait for a request whose connection has closed.
     if (!isForeground) void queryClient.cancelQueries({ queryKey: SNAPSHOT_QUERY_KEY });
   }
 

@@ -24,11 +24,11 @@ export function useNetworkCamera(): NetworkCamera {
   const origin = useOrigin();
   const requestLocation = useLocationRequest();
   const [focus, setFocus] = useState<CameraFocus>('district');
-  const [watchRestartCount, setRequestCount] = useState(0);
+  const [requestCount, setRequestCount] = useState(0);
 
   function requestFocus(nextFocus: CameraFocus) {
     setFocus(nextFocus);
-    setRequestCount(watchRestartCount + 1);
+    setRequestCount(requestCount + 1);
   }
 
   const isOnOrigin =
@@ -36,7 +36,7 @@ export function useNetworkCamera(): NetworkCamera {
     focus !== 'network' &&
     (focus === 'origin' || findNearbyStations(origin).length > 0);
   return {
-    key: `${watchRestartCount}:${isOnOrigin}`,
+    key: `${requestCount}:${isOnOrigin}`,
     bounds: isOnOrigin
       ? calculateBounds([origin], FOCUS_RADII_METERS[focus])
       : calculateBounds(network.stations),

@@ -75,7 +75,7 @@ function getDueHeadline(
     : 'trainIn';
 }
 
-/** Null when the alert has no card: it is cancelled or missed, or its train has gone. */
+/** Null when the alert has no card: it is cancelled or missed, or its train has departed. */
 export function getAlertCardState(
   alert: StoredAlert,
   conditions: CardConditions,
@@ -96,7 +96,8 @@ export function getAlertCardState(
       endMs: headline === 'lineClosed' ? stop.arrivalMs : leaveAtMs,
       headline,
       arrivalMs: stop.arrivalMs,
-      lineState,
+      // The line's state now says nothing about an alert that is hours away.
+      lineState: isWithinCountdownRange(leaveAtMs, nowMs) ? lineState : 'normal',
     };
   }
 

@@ -79,7 +79,10 @@ export function setUpAcceptanceStack() {
     }
     await sendCommand('startRelay');
   });
-  afterEach(() => sendCommand('stopRelay'));
+  afterEach(async () => {
+    await waitForReplies();
+    await sendCommand('stopRelay');
+  });
   afterAll(async () => {
     relayProcess.disconnect();
     await once(relayProcess, 'exit');

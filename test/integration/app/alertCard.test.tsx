@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildPushPayload } from '../../support/alertBuilders';
 import { createAlertTestApp } from '../../support/app/alertTestApp';
 import { advanceTime, pressControl } from '../../support/app/testApp';
 import { buildArrival, formatTestTime } from '../../support/builders';
@@ -32,6 +33,13 @@ describe('the card of a waiting alert', () => {
     expect(screen.getByText('Train held · leave at about')).toBeVisible();
   });
 
+  it('gives no warning about a closure that is hours before the alert', async () => {
+    app.addAlert({ leaveAt: formatTestTime(8 * 3600) });
+    app.relay.feed.lineStates.C = 'closed';
+    await app.launch();
+    expect(screen.queryByText('Green line closed')).toBeNull();
+  });
+
   it('stops counting down for a closed line', async () => {
     app.addAlert();
     app.relay.feed.lineStates.C = 'closed';
@@ -47,7 +55,7 @@ describe('a fired alert', () => {
     ['is reachable', { etaSeconds: 535 }, 'Leave now · train in'],
     ['is nearer than the walk', { etaSeconds: 400 }, 'Your train in'],
     ['is withdrawn', { trainId: '22C', etaSeconds: 900 }, 'No longer listed · was due at'],
-  ])('has the right headline when its train %s', async (_state, arrival, expectedHeadline) => {
+  ])('has the expected headline when its train %s', async (_state, arrival, expectedHeadline) => {
     app.relay.feed.arrivals = [buildArrival(arrival)];
     await app.launch();
     expect(screen.getByText(expectedHeadline)).toBeVisible();
@@ -58,4 +66,21 @@ describe('a fired alert', () => {
     await app.launch('bora://station/AM');
     expect(screen.getByText('Leave now')).toBeVisible();
   });
+
+  it('marks its train once the rider should be on the way', async () => {
+    app.relay.feed.arrivals = [buildArrival({ etaSeconds: 400 })];
+    await app.launch('bora://station/AM');
+    expect(screen.getByText('Your train')).toBeVisible();
+  });
+
+  it("is shown by its train's alert button", async () => {
+    await app.openAlertSetup();
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
+  });
+});
+
+it('lists the direction of a pressed notification first', async () => {
+  app.push.pressNotification(buildPushPayload({ stationId: 'AM', directionId: 'D-AP' }));
+  await app.launch();
+  expect(screen.getAllByLabelText(/^Later train to/)[0]).toHaveAccessibleName(/Aeroporto/);
 });

@@ -51,6 +51,19 @@ describe('polling', () => {
     expect(screen.queryByText('Live times are unavailable')).toBeNull();
   });
 
+  it('stays offline when a reply was already on its way', async () => {
+    const app = createTestApp();
+    let sendReply;
+    app.relay.on('GET /arrivals', () => new Promise((resolve) => (sendReply = resolve)));
+    await app.launch();
+    await app.setOnline(false);
+
+    sendReply({ body: { updatedAt: new Date(), arrivals: [] } });
+    await advanceTime();
+
+    expect(screen.getByText('You’re offline')).toBeVisible();
+  });
+
   it('ends the offline state when NetInfo misses the reconnection', async () => {
     const app = createTestApp();
     await app.launch();

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { applyRelayAlert } from '@/stores/alertsStore';
 import { addFakeAlertRoutes } from '../../fakes/fakeAlertRoutes';
 import { buildPushPayload } from '../../support/alertBuilders';
 import { advanceTime, pressControl, type TestApp } from '../../support/app/testApp';
@@ -98,5 +99,34 @@ describe('Route detail', () => {
     app.push.pressNotification(buildPushPayload({ alertId: id }));
     await app.launch();
     expect(screen.getByLabelText('Cais do Sodré, at 08:21')).toBeOnTheScreen();
+  });
+});
+
+describe('a route with an alert', () => {
+  async function restartWithAlert(url: string | null) {
+    await setRouteAlert();
+    screen.unmount();
+    await app.launch(url);
+  }
+
+  it('is marked among the results', async () => {
+    await restartWithAlert(TRIP_URL);
+    expect(getResultCards()[0]).toHaveTextContent(/Alert\sset/);
+  });
+
+  it('names its destination on the alert card', async () => {
+    await restartWithAlert(null);
+    expect(screen.getByText('Trip to Cais do Sodré')).toBeOnTheScreen();
+  });
+
+  it('offers no second alert once the first has fired', async () => {
+    const request = await setRouteAlert();
+    screen.unmount();
+    applyRelayAlert({ ...request, state: 'fired' });
+    app.push.pressNotification(buildPushPayload({ alertId: request.id }));
+
+    await app.launch();
+
+    expect(screen.getByText('Alert sent')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { updateTrip } from '@/stores/tripStore';
 import { TEST_ADDRESS } from '../../fakes/fakeStreets';
-import { pressControl, typeText, type TestApp } from '../../support/app/testApp';
+import { advanceTime, pressControl, typeText, type TestApp } from '../../support/app/testApp';
 import {
   createTripTestApp,
   getResultCards,
@@ -130,4 +131,14 @@ describe('results', () => {
     await app.setOnline(false);
     expect(getResultCards()[0]).toHaveTextContent(/Leave at \d\d:\d\d · Scheduled/);
   });
+});
+
+it('offers the nearest station for a destination out of walking range', async () => {
+  await app.launch('bora://trip');
+  act(() => updateTrip({ to: { label: 'Almada', lat: 38.67, lon: -9.15 } }));
+  await advanceTime();
+
+  await pressControl('Use Cais do Sodré station');
+
+  expect(getResultCards()).not.toHaveLength(0);
 });

@@ -60,7 +60,7 @@ describe('getAlertCardState after the leave time', () => {
     expect(state?.headline).toBe('lineClosed');
   });
 
-  it('is null once the train has gone', () => {
+  it('is null once the train has departed', () => {
     expect(getState({ state: 'fired' }, { pollSeconds: 901, trains: [] })).toBeNull();
   });
 
