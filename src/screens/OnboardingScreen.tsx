@@ -10,6 +10,7 @@ import { BenefitList } from '@/components/onboarding/BenefitList';
 import { LineArtwork } from '@/components/onboarding/LineArtwork';
 import { corners, shadows, spacing } from '@/constants/theme';
 import { useLocationRequest } from '@/hooks/origin/useLocationRequest';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ScreenProps } from '@/navigation/routes';
 import { updateSettings } from '@/stores/settingsStore';
 import appIcon from '../../assets/icon.png';
@@ -20,6 +21,7 @@ function completeOnboarding() {
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const requestLocation = useLocationRequest();
   const [isLocationRefused, setIsLocationRefused] = useState(false);
@@ -38,7 +40,11 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
       <LineArtwork />
       <TranslucentPanel style={[styles.panel, safeMargins]}>
         <ScrollView contentContainerStyle={styles.content}>
-          <Image aria-hidden source={appIcon} style={styles.icon} />
+          <Image
+            aria-hidden
+            source={appIcon}
+            style={[styles.icon, isLargeText && styles.startIcon]}
+          />
           <AppText role="heading" variant="title" style={styles.title}>
             {t('onboarding.title')}
           </AppText>
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
   panel: { ...corners.sheet, ...shadows.floating, flexShrink: 1, marginHorizontal: spacing.lg },
   content: { gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.md },
   icon: { width: 72, height: 72, borderRadius: 17, alignSelf: 'center' },
+  startIcon: { alignSelf: 'flex-start' },
   title: { textAlign: 'center', marginBottom: spacing.xs },
   actions: {
     gap: spacing.xs,

@@ -9,6 +9,7 @@ import { corners, spacing } from '@/constants/theme';
 import { useAlertCardState } from '@/hooks/alerts/useAlertCardState';
 import { useAlertNavigation } from '@/hooks/alerts/useAlertNavigation';
 import { useTripDestination } from '@/hooks/alerts/useTripDestination';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { StoredAlert } from '@/services/alerts/storedAlert';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { getLineName } from '@/utils/labels';
@@ -23,6 +24,7 @@ interface ActiveAlertCardProps {
 
 export function ActiveAlertCard({ alert, onCancel }: ActiveAlertCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const state = useAlertCardState(alert);
   const isOnline = useDeviceStore((device) => device.isOnline);
   const { openAlert, openJourney, openNextTrain } = useAlertNavigation(alert);
@@ -43,7 +45,7 @@ export function ActiveAlertCard({ alert, onCancel }: ActiveAlertCardProps) {
           size={16}
           style={textStyle}
         />
-        <AppText variant="labelStrong" style={[styles.text, textStyle]}>
+        <AppText variant="labelStrong" style={[styles.headline, textStyle]}>
           {t(`alerts.card.${state.headline}`)}
         </AppText>
         <Touchable
@@ -51,7 +53,7 @@ export function ActiveAlertCard({ alert, onCancel }: ActiveAlertCardProps) {
           onPress={() => onCancel(alert.id)}
           style={styles.cancelButton}
         >
-          {isDue ? (
+          {isDue || isLargeText ? (
             <Icon name="close" style={textStyle} />
           ) : (
             <AppText variant="labelStrong" style={textStyle}>
@@ -108,6 +110,7 @@ function CardNote({ icon, text, color }: { icon: IconName; text: string; color: 
 const styles = StyleSheet.create({
   card: { ...corners.panel, padding: spacing.lg, paddingTop: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  headline: { flex: 1, paddingVertical: spacing.sm },
   text: { flex: 1 },
   cancelButton: { alignItems: 'flex-end' },
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.md },

@@ -10,6 +10,7 @@ import { spacing } from '@/constants/theme';
 import { useAlertNavigation } from '@/hooks/alerts/useAlertNavigation';
 import { useTripDestination } from '@/hooks/alerts/useTripDestination';
 import { useClockValue } from '@/hooks/useClockValue';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { isTomorrow } from '@/utils/relativeTime';
 import { getAlertStatus, isAlertEnabled, type StoredAlert } from '@/services/alerts/storedAlert';
 import { getStationName, getTerminusName } from '@/utils/labels';
@@ -27,6 +28,7 @@ interface AlertRowProps {
 
 export function AlertRow({ alert, onCancel }: AlertRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { openNextTrain } = useAlertNavigation(alert);
   const destination = useTripDestination(alert.routeId);
   const titleKey = useClockValue((nowMs) => getTitleKey(alert, nowMs));
@@ -34,9 +36,9 @@ export function AlertRow({ alert, onCancel }: AlertRowProps) {
   const hasEnded = !isAlertActive(alert);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.stacked]}>
       <LineBadge lineId={getDirection(network, alert.directionId).lineId} />
-      <View style={styles.content}>
+      <View style={isLargeText ? styles.stackedContent : styles.content}>
         <View accessible>
           <AppText variant="bodyStrong">{t(`alerts.list.${titleKey}`, { time })}</AppText>
           <AppText variant="label" color="secondaryText">
@@ -89,6 +91,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  stacked: { flexDirection: 'column' },
+  stackedContent: { alignSelf: 'stretch' },
   content: { flex: 1 },
   setAgainButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
   cancelButton: { alignItems: 'flex-end', marginTop: -spacing.md },

@@ -11,6 +11,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { network } from '@/constants/network';
 import { corners, spacing } from '@/constants/theme';
 import { useFeedState } from '@/hooks/feed/useFeedState';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getLineDirections } from '@/services/stations/lineDirections';
 import type { LineStatus } from '@/services/status/lineStatus';
 import { formatLineTitle, getTerminusName } from '@/utils/labels';
@@ -19,18 +20,19 @@ import { NoticeInset } from './NoticeInset';
 
 export const LineStatusCard = memo(function LineStatusCard({ status }: { status: LineStatus }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const line = getLine(network, status.lineId);
   const terminusNames = getLineDirections(line.id).map(({ id }) => getTerminusName(id));
 
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.header}>
+      <View accessible style={isLargeText ? styles.stackedHeader : styles.header}>
         <View aria-hidden style={[styles.tile, { backgroundColor: line.colour }]}>
           <AppText variant="bodyStrong" style={{ color: line.textColour }}>
             {line.shortName}
           </AppText>
         </View>
-        <View style={styles.titles}>
+        <View style={!isLargeText && styles.titles}>
           <View style={styles.titleLine}>
             <AppText variant="bodyStrong">{formatLineTitle(t, line.id)}</AppText>
             <LineStateLabel state={status.state} />
@@ -69,6 +71,7 @@ function LineStateLabel({ state }: { state: LineState | undefined }) {
 const styles = StyleSheet.create({
   card: { gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedHeader: { gap: spacing.sm },
   tile: {
     ...corners.inset,
     minWidth: 42,
