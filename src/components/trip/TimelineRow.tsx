@@ -6,6 +6,7 @@ import Svg, { Line } from 'react-native-svg';
 import { AppText } from '@/components/common/AppText';
 import { corners, MAX_FONT_SCALE, spacing, typography, type Theme } from '@/constants/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useStyleSheet } from '@/hooks/useStyleSheet';
 
 const NODE_SIZE = 16;
@@ -26,23 +27,28 @@ export function TimelineRow({ timeMs, title, trackColor, children }: TimelineRow
   const styles = useStyleSheet(buildStyles);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const nodeOffset = (typography.bodyStrong.lineHeight * fontScale - NODE_SIZE) / 2;
+  const isLargeText = useIsLargeText();
   const time = formatClockTime(timeMs);
+  const timeLabel = (
+    <AppText
+      aria-hidden
+      variant="label"
+      color="secondaryText"
+      style={[styles.time, { minWidth: TIME_COLUMN_WIDTH * fontScale }]}
+    >
+      {time}
+    </AppText>
+  );
 
   return (
     <View style={styles.row}>
-      <AppText
-        aria-hidden
-        variant="label"
-        color="secondaryText"
-        style={[styles.time, { minWidth: TIME_COLUMN_WIDTH * fontScale }]}
-      >
-        {time}
-      </AppText>
+      {!isLargeText && timeLabel}
       <View aria-hidden style={{ top: nodeOffset }}>
         {children ? <Track color={trackColor} /> : null}
         <View style={styles.node} />
       </View>
       <View style={styles.content}>
+        {isLargeText && timeLabel}
         <AppText variant="bodyStrong" aria-label={`${title}, ${t('common.atTime', { time })}`}>
           {title}
         </AppText>
