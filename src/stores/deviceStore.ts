@@ -14,8 +14,13 @@ export const useDeviceStore = create<DeviceState>()(() => ({
 }));
 
 export function recordWriteResult(storageKey: string, isSaved: boolean): void {
-  useDeviceStore.setState(({ unsavedKeys }) => {
-    const otherKeys = unsavedKeys.filter((key) => key !== storageKey);
-    return { unsavedKeys: isSaved ? otherKeys : [...otherKeys, storageKey] };
+  const { unsavedKeys } = useDeviceStore.getState();
+  const wasSaved = !unsavedKeys.includes(storageKey);
+  if (isSaved === wasSaved) return;
+
+  useDeviceStore.setState({
+    unsavedKeys: isSaved
+      ? unsavedKeys.filter((key) => key !== storageKey)
+      : [...unsavedKeys, storageKey],
   });
 }
