@@ -20,3 +20,7 @@ export async function takeFeedDown(app: AppSession): Promise<void> {
 export function pressButton({ page }: AppSession, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
+
+export function pressFirstButton({ page }: AppSession, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}

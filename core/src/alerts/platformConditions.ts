@@ -8,6 +8,7 @@ import type {
   Arrival,
   ArrivalsSnapshot,
   LineState,
+  PlatformIds,
   RideTimesSnapshot,
   StatusSnapshot,
 } from '../models';
@@ -25,11 +26,6 @@ export interface AlertFeed {
   arrivals: ArrivalsSnapshot;
   status: StatusSnapshot;
   rideTimes?: RideTimesSnapshot;
-}
-
-interface PlatformIds {
-  stationId: string;
-  directionId: string;
 }
 
 /** What fresh data says about one station and direction. Stale data is left out. */

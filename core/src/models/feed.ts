@@ -14,6 +14,7 @@ export const arrivalSchema = z.object({
   isHeld: z.boolean().optional(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
+export type PlatformIds = Pick<Arrival, 'stationId' | 'directionId'>;
 
 export const trainPositionSchema = z.object({
   trainId: z.string(),

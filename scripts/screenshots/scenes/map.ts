@@ -1,4 +1,5 @@
 import type { AppSession, Scene } from '../scene';
+import { pressFirstButton } from '../sceneSteps';
 
 /** Tiles and labels are drawn in software here. */
 const MAP_TRANSITION_MS = 4000;
@@ -12,10 +13,6 @@ const ADDRESS_ORIGIN = {
   updatedAt: '2026-11-23T08:00:00.000Z',
 };
 
-function pressButton(app: AppSession, name: string | RegExp): Promise<void> {
-  return app.page.getByRole('button', { name }).first().click();
-}
-
 async function openMap(app: AppSession): Promise<void> {
   await app.openApp('/map');
   await app.page.locator('canvas').waitFor();
@@ -24,7 +21,7 @@ async function openMap(app: AppSession): Promise<void> {
 
 async function showNetwork(app: AppSession): Promise<void> {
   await openMap(app);
-  await pressButton(app, app.translate('map.fitNetwork'));
+  await pressFirstButton(app, app.translate('map.fitNetwork'));
 }
 
 function selectMode(app: AppSession, mode: 'map' | 'diagram'): Promise<void> {
@@ -53,7 +50,10 @@ async function disruptLines(app: AppSession): Promise<void> {
 
 async function openWalk(app: AppSession): Promise<void> {
   await app.openApp('/station/AM');
-  await pressButton(app, new RegExp(app.translate('stations.walk.spoken', { duration: '.*' })));
+  await pressFirstButton(
+    app,
+    new RegExp(app.translate('stations.walk.spoken', { duration: '.*' })),
+  );
   await app.page.getByText(app.translate('map.walk.title', { station: 'Alameda' })).waitFor();
 }
 
@@ -80,7 +80,7 @@ const mapScenes: Scene[] = [
     location: { access: 'denied' },
     async setUp(app) {
       await openMap(app);
-      await pressButton(app, app.translate('map.locate.gps'));
+      await pressFirstButton(app, app.translate('map.locate.gps'));
     },
   },
   {

@@ -5,7 +5,7 @@ const FIRST_LAUNCH = {
   location: { access: 'undetermined' },
 } as const;
 
-async function pressButton(app: AppSession, key: 'useLocation' | 'useAddress' | 'skip') {
+async function chooseOnboardingOption(app: AppSession, key: 'useLocation' | 'useAddress' | 'skip') {
   await app.openApp();
   await app.page.getByRole('button', { name: app.translate(`onboarding.${key}`) }).click();
 }
@@ -17,7 +17,7 @@ export const scenes: Scene[] = [
     ...FIRST_LAUNCH,
     location: { access: 'denied' },
     async setUp(app) {
-      await pressButton(app, 'useLocation');
+      await chooseOnboardingOption(app, 'useLocation');
       await app.page.getByText(app.translate('onboarding.refused.title')).waitFor();
     },
   },
@@ -25,10 +25,14 @@ export const scenes: Scene[] = [
     name: 'onboarding-address-entry',
     ...FIRST_LAUNCH,
     async setUp(app) {
-      await pressButton(app, 'useAddress');
+      await chooseOnboardingOption(app, 'useAddress');
       await app.page.getByRole('searchbox').fill('avenida a');
       await app.page.getByRole('button', { name: 'Avenida' }).first().waitFor();
     },
   },
-  { name: 'onboarding-skipped', ...FIRST_LAUNCH, setUp: (app) => pressButton(app, 'skip') },
+  {
+    name: 'onboarding-skipped',
+    ...FIRST_LAUNCH,
+    setUp: (app) => chooseOnboardingOption(app, 'skip'),
+  },
 ];

@@ -1,5 +1,5 @@
 import type { AppSession, Scene } from '../scene';
-import { waitForText } from '../sceneSteps';
+import { pressFirstButton, waitForText } from '../sceneSteps';
 
 const places = {
   home: { label: 'Rua Morais Soares 120', neighbourhood: 'Arroios', lat: 38.7329, lon: -9.1316 },
@@ -10,13 +10,9 @@ const places = {
   ],
 };
 
-async function pressButton(app: AppSession, name: string) {
-  await app.page.getByRole('button', { name }).first().click();
-}
-
 async function planTripTo(app: AppSession, placeLabel = places.work.label) {
   await app.openApp('/trip');
-  await pressButton(app, placeLabel);
+  await pressFirstButton(app, placeLabel);
 }
 
 async function waitForRoutes(app: AppSession) {
@@ -38,7 +34,7 @@ async function openFirstRoute(app: AppSession) {
 
 async function searchDestination(app: AppSession, query: string) {
   await app.openApp('/trip');
-  await pressButton(app, app.translate('trip.fields.to.placeholder'));
+  await pressFirstButton(app, app.translate('trip.fields.to.placeholder'));
   await app.page.getByRole('searchbox').fill(query);
 }
 
@@ -169,9 +165,9 @@ const routeScenes: Scene[] = [
       await planTripTo(app);
       await app.page.getByRole('radio', { name: app.translate('trip.time.arriveBy') }).click();
       await openFirstRoute(app);
-      await pressButton(app, app.translate('trip.detail.setAlert'));
-      await pressButton(app, app.translate('alerts.setup.setAlert'));
-      await pressButton(app, app.translate('common.done'));
+      await pressFirstButton(app, app.translate('trip.detail.setAlert'));
+      await pressFirstButton(app, app.translate('alerts.setup.setAlert'));
+      await pressFirstButton(app, app.translate('common.done'));
     },
   },
 ];

@@ -1,4 +1,10 @@
-import { formatClockTime, getDirection, getLine, getServiceWindow } from '@bora/core';
+import {
+  formatClockTime,
+  getDirection,
+  getLine,
+  getServiceWindow,
+  type PlatformIds,
+} from '@bora/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +18,6 @@ import { network } from '@/constants/network';
 import { spacing } from '@/constants/theme';
 import { useLineState } from '@/hooks/feed/useLineState';
 import { useClockValue } from '@/hooks/useClockValue';
-import type { PlatformIds } from '@/services/departures/visibleArrivals';
 import { formatLineTitle, getTerminusName } from '@/utils/labels';
 import { PlatformTrainList } from './PlatformTrainList';
 

@@ -1,10 +1,11 @@
+import type { PlatformIds } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { usePlatformArrivals } from '@/hooks/stations/useArrivals';
 import { useNoTrainsReason } from '@/hooks/stations/useServiceHours';
 import { formatNoTrainsReason } from '@/services/departures/departureLabels';
-import { isShortTurn, type PlatformIds } from '@/services/departures/visibleArrivals';
+import { isShortTurn } from '@/services/departures/visibleArrivals';
 import { getStationName, getTerminusName } from '@/utils/labels';
 import { ArrivalTime, type TimeSize } from './ArrivalTime';
 import { Skeleton } from '@/components/common/Skeleton';

@@ -1,3 +1,4 @@
+import type { PlatformIds } from '@bora/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -6,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { spacing } from '@/constants/theme';
 import { useNoTrainsReason } from '@/hooks/stations/useServiceHours';
 import { formatNoTrainsReason } from '@/services/departures/departureLabels';
-import { MAX_TRAINS_PER_PLATFORM, type PlatformIds } from '@/services/departures/visibleArrivals';
+import { MAX_TRAINS_PER_PLATFORM } from '@/services/departures/visibleArrivals';
 import { Skeleton } from '@/components/common/Skeleton';
 
 const REASON_ICONS = {

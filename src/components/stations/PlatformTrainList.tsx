@@ -1,7 +1,6 @@
-import { getArrivalTimeMs } from '@bora/core';
+import { getArrivalTimeMs, type PlatformIds } from '@bora/core';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { usePlatformArrivals } from '@/hooks/stations/useArrivals';
-import type { PlatformIds } from '@/services/departures/visibleArrivals';
 import { NoTrainsRow } from './NoTrainsRow';
 import { TrainRow } from './TrainRow';
 

@@ -8,6 +8,7 @@ import { LineBadge } from '@/components/common/LineBadge';
 import { Touchable } from '@/components/common/Touchable';
 import { network } from '@/constants/network';
 import { spacing } from '@/constants/theme';
+import { isShortTurn } from '@/services/departures/visibleArrivals';
 import {
   formatDuration,
   formatLineTitle,
@@ -29,8 +30,7 @@ export function RideStep({ ride }: { ride: RideLeg }) {
     ride.source === 'scheduled' && t('trip.route.scheduled'),
     ride.isHeld && t('trip.route.held'),
     ride.isLastTrain && t('trip.route.lastTrain'),
-    ride.destinationId !== terminusStationId &&
-      t('trip.detail.shortTurn', { name: getStationName(ride.destinationId) }),
+    isShortTurn(ride) && t('trip.detail.shortTurn', { name: getStationName(ride.destinationId) }),
   ]);
 
   return (

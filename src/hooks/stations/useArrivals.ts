@@ -1,4 +1,4 @@
-import type { Arrival } from '@bora/core';
+import type { Arrival, PlatformIds } from '@bora/core';
 import { useFeedState } from '@/hooks/feed/useFeedState';
 import { useSnapshot } from '@/hooks/feed/useSnapshot';
 import { useClockValue } from '@/hooks/useClockValue';
@@ -6,7 +6,6 @@ import {
   selectCachedArrivals,
   selectLiveArrivals,
   selectPlatformArrivals,
-  type PlatformIds,
 } from '@/services/departures/visibleArrivals';
 
 /** The trains to show for one platform, live or cached, soonest first. */

@@ -1,4 +1,4 @@
-import { getDirection, isArrivalFresh, type ArrivalsSnapshot } from '@bora/core';
+import { getDirection, isArrivalFresh, type ArrivalsSnapshot, type PlatformIds } from '@bora/core';
 import { network } from '@/constants/network';
 import { useFeedState } from '@/hooks/feed/useFeedState';
 import { useLineState } from '@/hooks/feed/useLineState';
@@ -10,7 +10,6 @@ import {
   type NetworkActivity,
   type NoTrainsReason,
 } from '@/services/departures/noTrainsReason';
-import type { PlatformIds } from '@/services/departures/visibleArrivals';
 
 function hasFreshArrivals({ arrivals, updatedAt }: ArrivalsSnapshot): boolean {
   return (

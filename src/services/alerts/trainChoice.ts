@@ -2,7 +2,6 @@ import {
   calculateTrainArrivalTime,
   createConditionsLookup,
   findNextDeparture,
-  getDirection,
   getFreshArrivals,
   getServiceWindow,
   type AlertFeed,
@@ -13,6 +12,7 @@ import {
   type ServiceWindow,
 } from '@bora/core';
 import { network } from '@/constants/network';
+import { isShortTurn } from '@/services/departures/visibleArrivals';
 import { findLiveTrain, isSameTrainStop, type TrainStop } from './trainStop';
 
 /** The next reachable train leaves the rider at least this long to set the alert. */
@@ -73,9 +73,10 @@ function findLaterTrain(
   if (!departure) return { kind: 'noTrains' };
 
   const { source, ...train } = departure;
-  const isShortTurn = train.destinationId !== getDirection(network, directionId).terminusStationId;
   const hasAlert = excludedStops.some((stop) => isSameTrainStop(stop, { ...platform, ...train }));
-  if (isShortTurn || hasAlert) return findLaterTrain(query, train.arrivalMs + 1000, lines);
+  if (hasAlert || isShortTurn({ directionId, ...train })) {
+    return findLaterTrain(query, train.arrivalMs + 1000, lines);
+  }
 
   const timeSource = source === 'scheduled' ? 'estimate' : 'live';
   return { kind: 'found', train: { ...train, timeSource } };

@@ -1,7 +1,11 @@
-import { getNetworkServiceWindow, getServiceWindow, type LineState } from '@bora/core';
+import {
+  getNetworkServiceWindow,
+  getServiceWindow,
+  type LineState,
+  type PlatformIds,
+} from '@bora/core';
 import { network } from '@/constants/network';
 import type { FeedState } from '@/services/feed/feedState';
-import type { PlatformIds } from './visibleArrivals';
 
 export type NoTrainsReason =
   | { kind: 'loading' }

@@ -4,10 +4,9 @@ import {
   getDirection,
   getLocalEpochDay,
   type Arrival,
+  type PlatformIds,
 } from '@bora/core';
 import { network } from '@/constants/network';
-
-export type PlatformIds = Pick<Arrival, 'stationId' | 'directionId'>;
 
 export const MAX_TRAINS_PER_PLATFORM = 3;
 

@@ -5,9 +5,10 @@ import {
   getServiceWindow,
   type Arrival,
   type LineState,
+  type PlatformIds,
 } from '@bora/core';
 import { network } from '@/constants/network';
-import { selectPlatformArrivals, type PlatformIds } from '@/services/departures/visibleArrivals';
+import { selectPlatformArrivals } from '@/services/departures/visibleArrivals';
 import { getLineDirections } from '@/services/stations/lineDirections';
 
 export type LineFrequency =
